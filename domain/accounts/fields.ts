@@ -1,0 +1,53 @@
+import * as z from 'zod/mini';
+import { line } from '../fields';
+import { tidyLine } from '../text';
+
+export const HANDLE_LENGTH = { min: 3, max: 20 } as const;
+export const DISPLAY_NAME_MAX = 40;
+export const PASSWORD_MIN = 8;
+export const EARLIEST_BIRTH_DATE = '1900-01-01';
+
+function bareHandle(typed: string): string {
+  return tidyLine(typed).replace(/^@/, '');
+}
+
+/** `handles/{handleKey(handle)}`. The `@` keeps `__name__` and its like, which Firestore reserves, usable. */
+export function handleKey(typed: string): string {
+  return `@${bareHandle(typed).toLowerCase()}`;
+}
+
+export const handle = z
+  .string()
+  .check(
+    z.overwrite(bareHandle),
+    z.regex(/^\w*$/, 'Use only the letters A–Z, digits and underscores.'),
+    z.minLength(HANDLE_LENGTH.min, `Use at least ${HANDLE_LENGTH.min} characters.`),
+    z.maxLength(HANDLE_LENGTH.max, `Use at most ${HANDLE_LENGTH.max} characters.`),
+  );
+
+export const displayName = line(1, DISPLAY_NAME_MAX);
+
+export const birthDate = z.iso
+  .date('Enter your full date of birth.')
+  .check(z.refine((date) => date >= EARLIEST_BIRTH_DATE, 'Check the year.'));
+
+export const email = z.string().check(
+  z.overwrite((typed) => tidyLine(typed).toLowerCase()),
+  z.regex(z.regexes.unicodeEmail, 'Enter an e-mail address, like you@example.com.'),
+);
+
+export const signInForm = z.object({
+  email,
+  password: z.string().check(z.minLength(1, 'Enter your password.')),
+});
+
+export const signUpForm = z.object({
+  email,
+  password: z.string().check(z.minLength(PASSWORD_MIN, `Use at least ${PASSWORD_MIN} characters.`)),
+});
+
+export type Credentials = z.output<typeof signInForm>;
+
+export const resetForm = z.object({ email });
+
+export const profileForm = z.object({ handle, displayName, birthDate });

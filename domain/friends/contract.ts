@@ -1,0 +1,3 @@
+export const friendActions = {};
+
+export const friendRefusals = {};

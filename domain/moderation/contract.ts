@@ -1,0 +1,3 @@
+export const moderationActions = {};
+
+export const moderationRefusals = {};

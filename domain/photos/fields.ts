@@ -1,0 +1,28 @@
+import * as z from 'zod/mini';
+import { line } from '../fields';
+
+export const CAPTION_MAX = 140;
+export const MOST_PHOTOS_A_POST = 5;
+/** The long edge of each stored size, in pixels. */
+export const PHOTO_EDGES = { url: 2048, mediumUrl: 1080, thumbUrl: 400 } as const;
+
+export const mediaUrl = z.string().check(z.minLength(1), z.maxLength(1000));
+
+const edge = z.int().check(z.gte(1), z.lte(PHOTO_EDGES.url));
+
+/** A photo whose three sizes are in the media store, ready to be posted. */
+export const uploadedPhoto = z.object({
+  url: mediaUrl,
+  mediumUrl: mediaUrl,
+  thumbUrl: mediaUrl,
+  thumbhash: z.string().check(z.regex(/^[A-Za-z0-9+/]{7,64}={0,2}$/)),
+  width: edge,
+  height: edge,
+  caption: z.nullish(line(0, CAPTION_MAX)),
+});
+
+export type UploadedPhoto = z.output<typeof uploadedPhoto>;
+
+export const uploadedPhotos = z
+  .array(uploadedPhoto)
+  .check(z.minLength(1, 'Add at least one photo.'), z.maxLength(MOST_PHOTOS_A_POST));

@@ -1,0 +1,3 @@
+export const privacyActions = {};
+
+export const privacyRefusals = {};

@@ -1,0 +1,3 @@
+export const storeActions = {};
+
+export const storeRefusals = {};
