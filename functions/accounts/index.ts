@@ -1,0 +1,4 @@
+import type { Area } from '../core/area';
+import { checkHandle, createProfile } from './create-profile';
+
+export const accounts: Area = { actions: { checkHandle, createProfile } };

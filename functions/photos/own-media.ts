@@ -1,0 +1,8 @@
+import { isOwnMedia } from '@/domain/photos/media-store';
+import { Refusal } from '@/domain/refusal';
+import type { Server } from '../core/server';
+
+/** Any other URL could plant a tracking image, or have someone else's file deleted later. */
+export function requireOwnMedia({ mediaPrefixes }: Server, userId: string, urls: string[]): void {
+  if (!urls.every((url) => isOwnMedia(url, userId, mediaPrefixes))) throw new Refusal('foreign-media');
+}
