@@ -1,0 +1,35 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Interlude } from '@/components/feedback/interlude';
+import { type Adapters, AdaptersContext } from '@/contexts/adapters';
+import { useSignedInId } from '@/hooks/accounts/use-sign-in';
+import { followDeviceState } from '@/services/network';
+import { createQueryClient } from '@/storage/member-cache';
+import { VisitorNavigator } from './navigation/visitor-navigator';
+import { Shell } from './shell';
+import { SignedIn } from './signed-in';
+
+function Entrance(): ReactNode {
+  const userId = useSignedInId();
+  const [visitorQueries] = useState(createQueryClient);
+  return (
+    <Shell>
+      {userId === undefined && <Interlude />}
+      {userId === null && (
+        <QueryClientProvider client={visitorQueries}>
+          <VisitorNavigator />
+        </QueryClientProvider>
+      )}
+      {userId ? <SignedIn key={userId} userId={userId} /> : null}
+    </Shell>
+  );
+}
+
+export function App({ adapters }: { adapters: Adapters }): ReactNode {
+  useEffect(() => followDeviceState(), []);
+  return (
+    <AdaptersContext value={adapters}>
+      <Entrance />
+    </AdaptersContext>
+  );
+}

@@ -1,0 +1,41 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, type ReactNode } from 'react';
+import type { Routes } from '@/constants/routes';
+import { useFollowPosition } from '@/hooks/location/use-position';
+import { AREAS, SCREENS } from './areas';
+import { linking } from './linking';
+import { navigationRef } from './navigation-ref';
+import { Tabs } from './tabs';
+import { useNavigationTheme } from './use-navigation-theme';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** Memoised, because its parent draws again with every change to the account. */
+export const MemberNavigator = memo(function MemberNavigator(): ReactNode {
+  useFollowPosition();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {SCREENS.map(([name, { screen, rises }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              getComponent={screen}
+              options={rises ? { animation: 'slide_from_bottom' } : undefined}
+            />
+          ))}
+        </Stack.Navigator>
+        {AREAS.map(({ Resident }, index) => Resident && <Resident key={index} />)}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+});

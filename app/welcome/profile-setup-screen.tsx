@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Button } from '@/components/ui/button';
+import { Failure } from '@/components/ui/notice';
+import { Headline, Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { FormField } from '@/components/ui/text-field';
+import { BirthDateField } from '@/components/welcome/birth-date-field';
+import { HANDLE_LENGTH, profileForm } from '@/domain/accounts/fields';
+import { Refusal } from '@/domain/refusal';
+import { useAgeGate } from '@/hooks/accounts/use-age-gate';
+import { useCreateProfile, useHandleIsFree } from '@/hooks/accounts/use-profile-setup';
+import { useSignOut } from '@/hooks/accounts/use-sign-in';
+
+export function ProfileSetupScreen(): ReactNode {
+  // After a restart the age gate's answer is gone, so this screen asks again.
+  const { birthDate } = useAgeGate();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(profileForm),
+    defaultValues: { handle: '', displayName: '', birthDate: birthDate ?? '' },
+    mode: 'onTouched',
+  });
+  const handleIsFree = useHandleIsFree(useWatch({ control, name: 'handle' }));
+  const create = useCreateProfile();
+  const signOut = useSignOut();
+
+  return (
+    <Screen
+      header={
+        <Headline eyebrow="Last step" title="Your profile">
+          <Button small kind="quiet" title="Sign out" onPress={signOut} />
+        </Headline>
+      }
+      footer={
+        <>
+          <Failure error={create.error} />
+          <Button
+            title="Open the map"
+            busy={create.isPending || create.isSuccess}
+            onPress={handleSubmit((profile) => create.mutate(profile))}
+          />
+        </>
+      }
+    >
+      <Text color="muted">{'Other members see your handle and name. Neither has to be your real one.'}</Text>
+      <FormField
+        control={control}
+        name="handle"
+        label="Handle"
+        autoCapitalize="none"
+        autoCorrect={false}
+        leading={<Text color="muted">@</Text>}
+        hint={
+          handleIsFree
+            ? 'That handle is free.'
+            : `${HANDLE_LENGTH.min}–${HANDLE_LENGTH.max} letters, digits or underscores. Friends find you by it.`
+        }
+        hintColor={handleIsFree ? 'success' : 'muted'}
+        error={handleIsFree === false ? new Refusal('handle-taken').message : undefined}
+      />
+      <FormField control={control} name="displayName" label="Display name" autoCapitalize="words" />
+      {!birthDate && (
+        <Controller
+          control={control}
+          name="birthDate"
+          render={({ field, fieldState }) => (
+            <BirthDateField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useAdapters } from '@/contexts/adapters';
+import type { Credentials } from '@/domain/accounts/fields';
+import { askApple } from '@/services/apple';
+import {
+  sendResetMail,
+  sendVerificationMail,
+  signIn,
+  signInWithApple,
+  signOut,
+  signUp,
+  watchSignIn,
+} from '@/services/auth';
+import { handDeviceTo } from '@/storage/member-storage';
+import { showFailure, showToast } from '../feedback/toast';
+import { useAgeGate } from './use-age-gate';
+
+type Entry = { by: 'signIn' | 'signUp'; credentials: Credentials } | { by: 'apple' };
+
+/** Who is signed in: undefined until that is known, then an id or null. */
+export function useSignedInId(): string | null | undefined {
+  const { connection } = useAdapters();
+  const [userId, setUserId] = useState<string | null>();
+  useEffect(
+    () =>
+      watchSignIn(connection, (id) => {
+        handDeviceTo(id).catch(showFailure);
+        if (id === null) useAgeGate.setState({ birthDate: null });
+        setUserId(id);
+      }),
+    [connection],
+  );
+  return userId;
+}
+
+export function useEnter(): UseMutationResult<void, Error, Entry> {
+  const { connection } = useAdapters();
+  return useMutation({
+    async mutationFn(entry) {
+      if (entry.by === 'apple') {
+        const proof = await askApple();
+        if (proof) await signInWithApple(connection, proof);
+      } else if (entry.by === 'signIn') {
+        await signIn(connection, entry.credentials);
+      } else {
+        await signUp(connection, entry.credentials);
+        sendVerificationMail(connection).catch(() =>
+          showToast({
+            tone: 'info',
+            title: "The verification mail wasn't sent",
+            detail: 'You can send it again from Settings.',
+          }),
+        );
+      }
+    },
+  });
+}
+
+export function useResetPassword(): UseMutationResult<void, Error, string> {
+  const { connection } = useAdapters();
+  return useMutation({ mutationFn: (email) => sendResetMail(connection, email) });
+}
+
+export function useSignOut(): () => void {
+  const { connection } = useAdapters();
+  return () => void signOut(connection).catch(showFailure);
+}

@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+interface Question {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+export const useQuestion = create<{ open: (Question & { answer(yes: boolean): void }) | null }>(() => ({
+  open: null,
+}));
+
+/** Asks in a dialog, and resolves to the answer. */
+export function confirm(question: Question): Promise<boolean> {
+  useQuestion.getState().open?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (yes: boolean): void => {
+      useQuestion.setState({ open: null });
+      resolve(yes);
+    };
+    useQuestion.setState({ open: { ...question, answer } });
+  });
+}

@@ -1,0 +1,62 @@
+import { keepPreviousData, type QueryKey } from '@tanstack/react-query';
+import { useAdapters } from '@/contexts/adapters';
+import { useMember } from '@/contexts/member';
+import { readDoc } from '@/services/firestore';
+import type { Loaded } from '../data/loaded';
+import { useFetched } from '../data/use-fetched';
+
+type ReadCell<Cell> = (id: string) => Promise<Cell | null>;
+
+export interface FromCells<T> extends Loaded<T> {
+  /** False when some cells could not be read and the device has no copy of them. */
+  complete: boolean;
+}
+
+/**
+ * Something worked out from documents that are filed by geohash: `load` says which to read. Copies on the
+ * device paint first and stand in when offline. Outdate `[collection]` to read the cells afresh.
+ */
+export function useFromCells<Cell, T>(
+  collection: string,
+  subject: QueryKey | null,
+  load: (read: ReadCell<Cell>) => Promise<T>,
+): FromCells<T> {
+  const { connection } = useAdapters();
+  const { queries, copies } = useMember().cache;
+  const options = { enabled: subject !== null, gcTime: 0 };
+
+  const fetchCell: ReadCell<Cell> = (id) =>
+    queries.fetchQuery({
+      queryKey: [collection, 'cell', id],
+      async queryFn() {
+        const cell = await readDoc<Cell>(connection, `${collection}/${id}`);
+        void copies.setItem(`${collection}/${id}`, JSON.stringify(cell));
+        return cell;
+      },
+    });
+
+  async function loadCopies(): Promise<{ value: T; complete: boolean; subject: string }> {
+    let complete = true;
+    const value = await load(async (id) => {
+      const copy = await copies.getItem(`${collection}/${id}`);
+      complete &&= copy !== null;
+      return JSON.parse(copy ?? 'null') as Cell | null;
+    });
+    return { value, complete, subject: JSON.stringify(subject) };
+  }
+
+  const fresh = useFetched([collection, 'fresh', subject], () => load(fetchCell), options);
+  // Worked out again once fresh cells are in, so that it holds the picture still during the next move.
+  const { data: copied } = useFetched([collection, 'copied', subject, fresh.data !== undefined], loadCopies, {
+    ...options,
+    placeholderData: keepPreviousData,
+  });
+
+  if (subject === null) return { ...fresh, data: undefined, complete: false };
+  if (fresh.data !== undefined) return { ...fresh, complete: true };
+  return {
+    ...fresh,
+    data: copied?.value,
+    complete: copied?.complete === true && copied.subject === JSON.stringify(subject),
+  };
+}

@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+import { CATEGORIES, type Category } from '@/domain/spots/spot';
+
+export const useMapFilters = create<{ chosen: Category[]; showZones: boolean }>(() => ({
+  chosen: [],
+  showZones: true,
+}));
+
+export function toggleCategory(category: Category): void {
+  useMapFilters.setState(({ chosen }) => ({
+    chosen: CATEGORIES.filter((each) => chosen.includes(each) !== (each === category)),
+  }));
+}
+
+/** With no chip chosen, every category shows. */
+export function useShownCategories(): readonly Category[] {
+  return useMapFilters(({ chosen }) => (chosen.length > 0 ? chosen : CATEGORIES));
+}

@@ -1,0 +1,10 @@
+import Constants from 'expo-constants';
+import type { FirebaseOptions } from 'firebase/app';
+
+/** What app.config.ts takes from the environment. */
+export interface AppConfig {
+  firebase?: FirebaseOptions;
+  contactEmail?: string;
+}
+
+export const config: AppConfig = Constants.expoConfig?.extra ?? {};

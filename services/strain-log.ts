@@ -1,0 +1,14 @@
+import { collection, limit, orderBy, query } from 'firebase/firestore';
+import type { StrainLogEntry } from '@/domain/strains/strain';
+import type { Connection } from './connection';
+import { readQuery } from './firestore';
+
+export function readRecentStrains(
+  { firestore }: Connection,
+  userId: string,
+  most: number,
+): Promise<StrainLogEntry[]> {
+  return readQuery(
+    query(collection(firestore, `users/${userId}/strainLog`), orderBy('lastTriedAt', 'desc'), limit(most)),
+  );
+}
