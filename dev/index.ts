@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { DevRoot } from './panel/dev-root';
+
+registerRootComponent(DevRoot);

@@ -1,0 +1,1 @@
+export { GoogleMap as PlatformMap } from '@/components/map/google-map';

@@ -1,0 +1,1 @@
+export { LibreMap as PlatformMap } from './libre-map';
