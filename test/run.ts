@@ -1,0 +1,24 @@
+import '@/dev/stack/own-ports';
+import { runStack } from '@/dev/stack/lifetime';
+import { findChromium, requireEmulatorTools } from '@/dev/stack/prerequisites';
+import { requireDeclaredIndexes } from './support/indexes';
+import { run, serveExportedApp, startFreshBackend } from '@/dev/stack/test-stack';
+
+runStack(async () => {
+  requireEmulatorTools();
+  findChromium();
+
+  if (process.argv.includes('--screenshots')) {
+    await Promise.all([startFreshBackend(), serveExportedApp()]);
+    await run('playwright', ['test', '--project', 'screens']);
+    console.log('The screenshots are in .local/screenshots.');
+    return 0;
+  }
+
+  await run('jest', ['--selectProjects', 'logic', 'ios', 'android']);
+  await Promise.all([startFreshBackend(), serveExportedApp()]);
+  await run('jest', ['--selectProjects', 'server']);
+  await run('playwright', ['test', '--project', 'screens', '--project', 'journeys']);
+  await requireDeclaredIndexes();
+  return 0;
+});

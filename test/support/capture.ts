@@ -1,0 +1,43 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import sharp from 'sharp';
+import { expect } from './journey';
+
+const FOLDER = '.local/screenshots';
+const PHONE = { width: 390, height: 844 };
+const VARIANTS = [
+  { variant: 'light', colorScheme: 'light', size: PHONE, left: 10 },
+  { variant: 'dark', colorScheme: 'dark', size: PHONE, left: 410 },
+  { variant: 'narrow', colorScheme: 'light', size: { width: 320, height: 640 }, left: 810 },
+];
+
+async function show(page, { colorScheme, size }) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(size);
+  // The map and sheets redraw over a few frames and give no signal when they are done.
+  await page.waitForTimeout((await page.locator('canvas:visible').count()) > 0 ? 1200 : 350);
+}
+
+/** Checks what is on screen with axe, and saves it light, dark and 320 wide, singly and side by side. */
+export async function capture(page, name) {
+  await expect(page.locator('[data-testid=skeleton]:visible')).toHaveCount(0);
+  const shots = [];
+  for (const view of VARIANTS) {
+    await show(page, view);
+    shots.push({
+      input: await page.screenshot({ path: `${FOLDER}/${view.variant}/${name}.png`, scale: 'css' }),
+      left: view.left,
+      top: 10,
+    });
+    if (view.size !== PHONE) continue;
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+    const found = serious.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.any[0]?.message ?? ''} ${node.html.slice(0, 240)}`),
+    );
+    expect.soft(found, `axe on ${name}, ${view.variant}`).toEqual([]);
+  }
+  await sharp({ create: { width: 1140, height: 864, channels: 3, background: '#888888' } })
+    .composite(shots)
+    .toFile(`${FOLDER}/${name}.png`);
+  await show(page, VARIANTS[0]);
+}
