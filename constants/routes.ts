@@ -11,7 +11,11 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
-export type Routes = {
+/** An area can add routes that only it opens. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface ExtraRoutes {}
+
+export type Routes = Pick<ExtraRoutes, keyof ExtraRoutes> & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   Search: { near?: Point } | undefined;
