@@ -1,3 +1,4 @@
+import { directionsFor } from '@/domain/places/directions';
 import type { Area } from '../core/area';
 
-export const places: Area = {};
+export const places: Area = { actions: { getDirections: async (_call, input) => directionsFor(input) } };
