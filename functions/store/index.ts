@@ -1,3 +1,5 @@
 import type { Area } from '../core/area';
+import { buyItem } from './buy-item';
+import { equipItem } from './equip-item';
 
-export const store: Area = {};
+export const store: Area = { actions: { buyItem, equipItem } };
