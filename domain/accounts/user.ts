@@ -1,6 +1,7 @@
 import type { Visibility } from '../check-ins/check-in';
 import type { NotificationType } from '../notifications/notification';
 import type { Usage } from '../quotas';
+import { rankFor } from '../rewards/ranks';
 import type { Category } from '../spots/spot';
 import { type Millis, utcDay, weekId } from '../time';
 
@@ -43,7 +44,9 @@ export interface User extends Profile {
   buds: number;
   /** XP earned in the latest week with any. */
   week: { id: string; xp: number };
-  /** XP has changed since it was last published to the profile and the leaderboards. */
+  /** What other members may know. It follows hourly, since live figures would date a private check-in. */
+  published: Pick<User, 'xp' | 'week' | 'achievementIds'>;
+  /** XP or achievements have changed since they were last published. */
   xpUnpublished: boolean;
   defaultVisibility: Visibility;
   showOnLeaderboard: boolean;
@@ -61,6 +64,8 @@ export interface User extends Profile {
   closed: boolean;
   stats: Stats;
   achievementIds: string[];
+  /** Earned as a newcomer, so their rewards are still waiting. */
+  unpaidAchievementIds: string[];
   usage: Usage;
   createdAt: Millis;
 }
@@ -91,6 +96,12 @@ export function appearanceOf({
   return { id, handle, displayName, avatarUrl, frameItemId, bannerItemId, nameStyleItemId };
 }
 
+/** The member as others see them, with the XP and rank of the last publication. */
+export function cardOf(user: User): Profile {
+  const { xp } = user.published;
+  return { ...appearanceOf(user), xp, rank: rankFor(xp) };
+}
+
 export function newUser(
   identity: Pick<User, 'id' | 'handle' | 'displayName' | 'birthDate' | 'avatarUrl'>,
   now: Millis,
@@ -105,6 +116,7 @@ export function newUser(
     xp: 0,
     rank: 1,
     week: { id: weekId(now), xp: 0 },
+    published: { xp: 0, week: { id: weekId(now), xp: 0 }, achievementIds: [] },
     xpUnpublished: false,
     defaultVisibility: 'friends',
     showOnLeaderboard: true,
@@ -127,6 +139,7 @@ export function newUser(
       collections: 0,
     },
     achievementIds: [],
+    unpaidAchievementIds: [],
     usage: { day: utcDay(now), spent: {} },
     createdAt: now,
   };

@@ -24,3 +24,14 @@ const TITLES = [
 export function rankTitle(rank: number): string {
   return TITLES[rank - 1] ?? 'Legend';
 }
+
+/** How far `xp` is through its rank, from 0 to just under 1, and the XP still missing for the next. */
+export function rankProgress(xp: number): { share: number; missing: number } {
+  const rank = rankFor(xp);
+  const [from, to] = [xpForRank(rank), xpForRank(rank + 1)];
+  return { share: (xp - from) / (to - from), missing: to - xp };
+}
+
+export function xpText(xp: number): string {
+  return `${xp.toLocaleString('en')} XP`;
+}

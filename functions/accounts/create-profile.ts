@@ -1,6 +1,6 @@
 import { isAdult } from '@/domain/accounts/age';
 import { handleKey } from '@/domain/accounts/fields';
-import { appearanceOf, newUser } from '@/domain/accounts/user';
+import { cardOf, newUser } from '@/domain/accounts/user';
 import { emptyCircle } from '@/domain/friends/circle';
 import { Refusal } from '@/domain/refusal';
 import type { Handler } from '../core/area';
@@ -36,7 +36,7 @@ export const createProfile: Handler<'createProfile'> = async (call, input) => {
     const user = newUser({ id: userId, handle, displayName, birthDate, avatarUrl }, now);
     work.set(handleRef, { userId });
     work.set(db.users.doc(userId), user);
-    work.set(db.profiles.doc(userId), { ...appearanceOf(user), xp: user.xp, rank: user.rank });
+    work.set(db.profiles.doc(userId), cardOf(user));
     work.set(db.circles.doc(userId), emptyCircle());
   });
 };
