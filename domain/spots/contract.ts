@@ -3,14 +3,21 @@ import type { Profile } from '../accounts/user';
 import { action } from '../action';
 import type { CheckIn } from '../check-ins/check-in';
 import { fix, id, line, paragraphs, point, requestId } from '../fields';
+import type { Pin } from '../map/pin';
+import type { Page } from '../page';
 import { uploadedPhotos } from '../photos/fields';
 import type { GalleryPhoto } from '../photos/photo';
 import type { RatingSummary } from './rating';
+import type { SpotReward } from './reward';
 import { CATEGORIES, DESCRIPTION_MAX, MOST_STARS, type Spot, SPOT_NAME_LENGTH } from './spot';
 
 /** All that Spot detail shows first. */
 export interface SpotDetail {
-  spot: Omit<Spot, 'creatorId' | 'hiddenBy' | 'rewardDueAt' | 'createdAt'>;
+  spot: Omit<Spot, 'creatorId' | 'hiddenBy' | 'rewardDueAt' | 'rewardPausedAt' | 'createdAt'>;
+  /** Who added it; an erased account has no id. Null when they are blocked or leaving. */
+  credit: { userId: string | null } | null;
+  /** Null for everyone but the creator. */
+  myReward: SpotReward | null;
   /** The name of the restricted zone that it lies in. */
   zoneName: string | null;
   myStars: number | null;
@@ -20,11 +27,22 @@ export interface SpotDetail {
   people: Profile[];
 }
 
+/** A spot as its creator sees it in their list. */
+export interface MySpot extends Pin, Pick<Spot, 'cover' | 'status' | 'hiddenBy'> {
+  reward: SpotReward;
+}
+
 export const spotForm = z.object({
   name: line(SPOT_NAME_LENGTH.min, SPOT_NAME_LENGTH.max),
   category: z.enum(CATEGORIES, 'Choose a category.'),
   description: z.nullish(paragraphs(DESCRIPTION_MAX)),
 });
+
+export type SpotForm = z.output<typeof spotForm>;
+
+const mySpotsCursor = z.object({ createdAt: z.number(), id });
+
+export type MySpotsCursor = z.output<typeof mySpotsCursor>;
 
 export const spotActions = {
   getSpot: action('member', z.object({ spotId: id })).returns<SpotDetail>(),
@@ -39,10 +57,19 @@ export const spotActions = {
     }),
     ({ photos }) => ({ spots: 1, photos: photos.length }),
   ).returns<{ spotId: string }>(),
+  editSpot: action('contributor', z.extend(spotForm, { spotId: id })).returns(),
+  deleteSpot: action('member', z.object({ spotId: id })).returns(),
+  mySpots: action('member', z.object({ after: z.nullish(mySpotsCursor) })).returns<
+    Page<MySpot, MySpotsCursor>
+  >(),
   rateSpot: action(
     'contributor',
     z.object({ spotId: id, stars: z.int().check(z.gte(1), z.lte(MOST_STARS)) }),
   ).returns<RatingSummary>(),
 };
 
-export const spotRefusals = {};
+export const spotRefusals = {
+  /** Its `existing` fact is that spot's pin. */
+  'duplicate-spot': 'This spot is already on the map.',
+  'duplicate-hidden-spot': "This spot was added before and is hidden, so it can't be added again.",
+};

@@ -35,11 +35,13 @@ export interface Spot extends Point, Hideable {
   photoCount: number;
   /** When the creator's reward falls due; null once it is settled. */
   rewardDueAt: Millis | null;
+  /** Since when the wait for that reward has stood still. See `rewardClock`. */
+  rewardPausedAt?: Millis | null;
   createdAt: Millis;
 }
 
 /** A spot that only a zone hides is off the map, but still opens, with a warning. */
-export function canOpen(spot: Spot): boolean {
+export function canOpen(spot: Hideable): boolean {
   return (
     spot.status === 'visible' ||
     (spot.status === 'hidden' && spot.hiddenBy.every((cause) => cause === 'zone'))

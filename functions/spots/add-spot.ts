@@ -3,6 +3,7 @@ import { NEW_SPOT_WAIT } from '@/domain/rewards/rewards';
 import { requirePresence } from '../check-ins/presence';
 import type { Handler } from '../core/area';
 import { createPhotos } from '../photos/create-photos';
+import { refuseDuplicate } from './duplicates';
 
 export const addSpot: Handler<'addSpot'> = (call, input) =>
   call.commit(async (work, user) => {
@@ -10,6 +11,7 @@ export const addSpot: Handler<'addSpot'> = (call, input) =>
     await requirePresence(work, user.id, input, input.fix);
 
     const ref = work.db.spots.doc();
+    await refuseDuplicate(work, { id: ref.id, name, lat, lng });
     const photos = await createPhotos(work, user, input.photos, {
       spotId: ref.id,
       checkInId: null,

@@ -8,6 +8,8 @@ import type { Handler } from '../core/area';
 import { find, read } from '../core/reads';
 import { topPhotos } from '../photos/gallery';
 import { zonesAt } from '../zones/zones-at';
+import { pinOf } from './pin-of';
+import { rewardOf } from './reward-of';
 
 const FIRST_PHOTOS = 8;
 const RECENT_CHECK_INS = 5;
@@ -30,44 +32,25 @@ export const getSpot: Handler<'getSpot'> = async (call, { spotId }) => {
   ]);
   if (!spot || !canOpen(spot)) throw new Refusal('not-found');
 
-  const authorIds = [
+  const { creatorId, description, geohash, address, photoCount, status } = spot;
+  const namedIds = [
+    ...(creatorId ? [creatorId] : []),
     ...allPhotos.map((photo) => photo.uploaderId),
     ...allCheckIns.map((checkIn) => checkIn.userId),
   ];
-  const [zones, people] = await Promise.all([zonesAt(call, [spot]), visiblePeople(call, circle, authorIds)]);
+  const [zones, people, myReward] = await Promise.all([
+    zonesAt(call, [spot]),
+    visiblePeople(call, circle, namedIds),
+    creatorId === userId ? rewardOf(call, spot) : null,
+  ]);
   const shown = new Set(people.map((person) => person.id));
   const photos = allPhotos.filter((photo) => shown.has(photo.uploaderId));
-
-  const {
-    name,
-    category,
-    description,
-    lat,
-    lng,
-    geohash,
-    address,
-    ratingAvg,
-    ratingCount,
-    photoCount,
-    status,
-  } = spot;
   const cover = photos[0] ? pictureOf(photos[0]) : null;
+
   return {
-    spot: {
-      id: spotId,
-      name,
-      category,
-      description,
-      lat,
-      lng,
-      geohash,
-      address,
-      ratingAvg,
-      ratingCount,
-      photoCount,
-      status,
-      cover,
-    },
+    spot: { ...pinOf(spot), description, geohash, address, photoCount, status, cover },
+    credit: creatorId === null || shown.has(creatorId) ? { userId: creatorId } : null,
+    myReward,
     zoneName: zoneAt(zones, spot)?.name ?? null,
     myStars: rating?.stars ?? null,
     photos,

@@ -1,0 +1,8 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { actionKey } from '../data/use-action';
+import { MY_CHECK_INS_KEY } from './use-recent-strains';
+
+/** The reads that go stale when one of the member's check-ins is posted, edited or deleted. */
+export function outdatedBy({ spotId }: { spotId: string }): QueryKey[] {
+  return [MY_CHECK_INS_KEY, actionKey('getSpot', { spotId })];
+}
