@@ -1,3 +1,37 @@
+import { HOUR } from '@/domain/time';
 import type { Stage } from './stage';
 
-export const seedFriends: (stage: Stage) => Promise<void> = async () => undefined;
+/** Whom each member asked. Two circles of friends, which Kofi, Yuki and Sofía join up. */
+const FRIENDS: Record<string, string[]> = {
+  lena: ['kofi', 'mira', 'jonas', 'yuki', 'amara', 'theo'],
+  kofi: ['mira', 'jonas', 'amara', 'emil'],
+  mira: ['yuki', 'sofia'],
+  jonas: ['theo', 'amara'],
+  yuki: ['noor', 'ida'],
+  sofia: ['lena', 'theo', 'noor'],
+  emil: ['pavel', 'ida'],
+  noor: ['ida'],
+};
+
+const WAITING = [
+  { from: 'noor', to: 'lena', hoursAgo: 2 },
+  { from: 'emil', to: 'lena', hoursAgo: 27 },
+  { from: 'lena', to: 'ida', hoursAgo: 50 },
+  { from: 'pavel', to: 'kofi', hoursAgo: 8 },
+];
+
+export async function seedFriends(stage: Stage): Promise<void> {
+  for (const [from, asked] of Object.entries(FRIENDS)) {
+    for (const to of asked) {
+      await stage.act(from, 'requestFriend', { userId: to });
+      await stage.act(to, 'acceptFriend', { userId: from });
+    }
+  }
+
+  const { now } = stage;
+  for (const { from, to, hoursAgo } of WAITING) {
+    stage.now = stage.today - hoursAgo * HOUR;
+    await stage.act(from, 'requestFriend', { userId: to });
+  }
+  stage.now = now;
+}

@@ -1,3 +1,4 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { InboxNotification } from '@/domain/notifications/notification';
 import type { Work } from '../core/work';
 
@@ -9,12 +10,17 @@ interface Notice extends Pick<InboxNotification, 'userId' | 'type' | 'refId'> {
   occasion?: string;
 }
 
+function refOf(
+  { db }: Work,
+  { userId, type, refId, occasion }: Notice,
+): DocumentReference<InboxNotification> {
+  return db.notifications.doc([userId, type, refId, occasion].filter(Boolean).join('_'));
+}
+
 /** Puts a notice in a member's inbox, unless it is there already. The push follows from that document. */
-export async function notify(
-  work: Work,
-  { userId, type, refId, actorId, message, opens, occasion }: Notice,
-): Promise<void> {
-  const ref = work.db.notifications.doc([userId, type, refId, occasion].filter(Boolean).join('_'));
+export async function notify(work: Work, notice: Notice): Promise<void> {
+  const { userId, type, refId, actorId, message, opens } = notice;
+  const ref = refOf(work, notice);
   if (await work.read(ref)) return;
   work.set(ref, {
     id: ref.id,
@@ -27,4 +33,14 @@ export async function notify(
     read: false,
     createdAt: work.now,
   });
+}
+
+export function withdrawNotice(work: Work, notice: Notice): void {
+  work.delete(refOf(work, notice));
+}
+
+export async function withdrawNoticesFrom(work: Work, userId: string, actorId: string): Promise<void> {
+  const { notifications } = work.db;
+  const caused = await work.find(notifications.where('userId', '==', userId).where('actorId', '==', actorId));
+  for (const { id } of caused) work.delete(notifications.doc(id));
 }

@@ -1,0 +1,16 @@
+import * as z from 'zod/mini';
+import { action } from '../action';
+import type { CheckIn } from '../check-ins/check-in';
+import { id } from '../fields';
+import type { Page } from '../page';
+
+const cursor = z.object({ createdAt: z.number(), id });
+const aCheckIn = z.object({ checkInId: id });
+
+export const feedActions = {
+  getPost: action('member', aCheckIn).returns<CheckIn>(),
+  listPosts: action('member', z.object({ userId: id, after: z.nullish(cursor) })).returns<
+    Page<CheckIn, z.output<typeof cursor>>
+  >(),
+  removeTag: action('member', aCheckIn).returns(),
+};
