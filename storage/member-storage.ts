@@ -7,6 +7,7 @@ export interface KeyValueStore {
 }
 
 export interface MemberStorage extends KeyValueStore {
+  /** A value that cannot be read comes as an empty one. */
   entries(): Promise<[key: string, value: string][]>;
 }
 
@@ -15,13 +16,24 @@ const ROOT = 'member/';
 /** A reply that lands after sign-out must not write the member's data back. */
 let holder: string | null = null;
 
+function ownerOf(key: string): string | undefined {
+  return key.split('/')[1];
+}
+
+async function keysUnder(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
 /** Hands the device to one account, or to nobody, and wipes what any other left behind. */
 export async function handDeviceTo(userId: string | null): Promise<void> {
   holder = userId;
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(
-    keys.filter((key) => key.startsWith(ROOT) && !key.startsWith(`${ROOT}${holder}/`)),
-  );
+  await AsyncStorage.multiRemove((await keysUnder(ROOT)).filter((key) => ownerOf(key) !== userId));
+}
+
+/** The account whose data is on this device, if there is exactly one. */
+export async function lastHolder(): Promise<string | undefined> {
+  const [owner, ...others] = new Set((await keysUnder(ROOT)).map(ownerOf));
+  return others.length === 0 ? owner : undefined;
 }
 
 /** A named part of what one account keeps on this device. All of it is wiped at sign-out. */
@@ -33,12 +45,13 @@ export function memberStorage(userId: string, part: string): MemberStorage {
     async setItem(key, value) {
       if (holder === userId) await AsyncStorage.setItem(prefix + key, value);
     },
-    async entries() {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-      return (await AsyncStorage.multiGet(keys)).map(([key, value]) => [
-        key.slice(prefix.length),
-        value ?? '',
-      ]);
-    },
+    // Singly, because on Android one unreadable value fails a whole `multiGet`.
+    entries: async () =>
+      Promise.all(
+        (await keysUnder(prefix)).map(async (key): Promise<[string, string]> => [
+          key.slice(prefix.length),
+          (await AsyncStorage.getItem(key).catch(() => null)) ?? '',
+        ]),
+      ),
   };
 }

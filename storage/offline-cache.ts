@@ -1,58 +1,71 @@
+import pLimit from 'p-limit';
 import { type MemberStorage, memberStorage } from './member-storage';
+import { seal, sealedAt, unseal } from './seal';
 
-/** Raise it when a cached shape changes. Older copies are then dropped and fetched again. */
-const VERSION = 1;
 /** Android cannot read back a value over 2 MB, and holds 6 MB in all. */
 export const CACHE_LIMITS = { entryBytes: 1_000_000, totalBytes: 3_000_000 } as const;
 
-const STAMP = new RegExp(`^v${VERSION}@(\\d+):`);
-
-function byteLength(text: string): number {
-  return new TextEncoder().encode(text).length;
+function sizeOf(key: string, stored: string): number {
+  return new TextEncoder().encode(key + stored).length;
 }
 
-function unstamped(stored: string | null): string | null {
-  return stored !== null && STAMP.test(stored) ? stored.replace(STAMP, '') : null;
-}
-
-/** Copies of what the server said, for one account. When it is full, the oldest copies go. */
+/**
+ * Copies of what the server said, for one account. When it is full, the oldest copies go. It never fails:
+ * a copy that is damaged, or that the device cannot read or keep, is simply not there.
+ */
 export function openOfflineCache(userId: string, part: string): MemberStorage {
   const storage = memberStorage(userId, part);
-  let measuring: Promise<Map<string, number>> | undefined;
+  const inTurn = pLimit(1);
+  /** By key, oldest first. Measured from the entries themselves, so there is no index to go wrong. */
+  let sizes: Map<string, number> | undefined;
 
-  /** Sizes by key, oldest first. Measured from the entries themselves, so there is no index to go wrong. */
   async function measure(): Promise<Map<string, number>> {
-    const savedAt = (stored: string): number => Number(STAMP.exec(stored)?.[1] ?? 0);
-    const entries = (await storage.entries()).sort(([, a], [, b]) => savedAt(a) - savedAt(b));
-    return new Map(entries.map(([key, stored]) => [key, byteLength(key + stored)]));
+    const kept: { key: string; size: number; savedAt: number }[] = [];
+    for (const [key, stored] of await storage.entries()) {
+      const savedAt = sealedAt(stored);
+      if (savedAt !== null) kept.push({ key, size: sizeOf(key, stored), savedAt });
+      else await storage.removeItem(key);
+    }
+    return new Map(kept.sort((a, b) => a.savedAt - b.savedAt).map(({ key, size }) => [key, size]));
   }
 
-  async function setItem(key: string, value: string): Promise<void> {
-    const sizes = await (measuring ??= measure());
-    const stored = `v${VERSION}@${Date.now()}:${value}`;
-    const size = byteLength(key + stored);
-    sizes.delete(key);
-    if (size > CACHE_LIMITS.entryBytes) return storage.removeItem(key);
+  async function remove(key: string): Promise<void> {
+    await storage.removeItem(key);
+    sizes?.delete(key);
+  }
 
+  async function save(key: string, value: string): Promise<void> {
+    const stored = seal(key, value, Date.now());
+    const size = sizeOf(key, stored);
+    if (size > CACHE_LIMITS.entryBytes) return remove(key);
+
+    sizes ??= await measure();
+    sizes.delete(key);
     let total = [...sizes.values()].reduce((sum, each) => sum + each, size);
-    const evicted: string[] = [];
     for (const [oldest, oldestSize] of sizes) {
       if (total <= CACHE_LIMITS.totalBytes) break;
+      await remove(oldest);
       total -= oldestSize;
-      sizes.delete(oldest);
-      evicted.push(oldest);
     }
+    await storage.setItem(key, stored);
     sizes.set(key, size);
-    await Promise.all([...evicted.map(storage.removeItem), storage.setItem(key, stored)]);
+  }
+
+  function change(steps: () => Promise<void>): Promise<void> {
+    return inTurn(() =>
+      steps().catch(() => {
+        // What the device holds is no longer known.
+        sizes = undefined;
+      }),
+    );
   }
 
   return {
-    setItem,
-    getItem: async (key) => unstamped(await storage.getItem(key)),
-    entries: async () => (await storage.entries()).map(([key, stored]) => [key, unstamped(stored) ?? '']),
-    async removeItem(key) {
-      (await measuring)?.delete(key);
-      await storage.removeItem(key);
-    },
+    // No copy is better than one that is known to be out of date.
+    setItem: (key, value) => change(() => save(key, value).catch(() => remove(key))),
+    removeItem: (key) => change(() => remove(key)),
+    getItem: async (key) => unseal(key, (await storage.getItem(key).catch(() => null)) ?? ''),
+    entries: async () =>
+      (await storage.entries().catch(() => [])).map(([key, stored]) => [key, unseal(key, stored) ?? '']),
   };
 }
