@@ -10,6 +10,7 @@ import { useSignOut } from '@/hooks/accounts/use-sign-in';
 import type { Loaded } from '@/hooks/data/loaded';
 import { type MemberCache, openMemberCache } from '@/storage/member-cache';
 import { MemberNavigator } from './navigation/member-navigator';
+import { LeavingScreen } from './settings/leaving-screen';
 import { ProfileSetupScreen } from './welcome/profile-setup-screen';
 
 function Waiting({ on }: { on: Loaded<unknown> }): ReactNode {
@@ -44,7 +45,12 @@ export function SignedIn({ userId }: { userId: string }): ReactNode {
     <QueryClientProvider client={cache.queries}>
       {me === undefined && <Waiting on={account} />}
       {me === null && <ProfileSetupScreen />}
-      {me && <MemberApp me={me} cache={cache} offline={account.offline} />}
+      {me &&
+        (me.deleteAt === null ? (
+          <MemberApp me={me} cache={cache} offline={account.offline} />
+        ) : (
+          <LeavingScreen closed={me.closed} deleteAt={me.deleteAt} />
+        ))}
     </QueryClientProvider>
   );
 }

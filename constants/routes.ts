@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Point } from '@/domain/geo/point';
+import type { ArticleName } from './articles';
 
 export type TabRoutes = {
   /** With a point, the map moves there; with a spot as well, it opens that spot's sheet. */
@@ -44,6 +45,8 @@ export type Routes = Pick<ExtraRoutes, keyof ExtraRoutes> & {
   EditProfile: undefined;
   Achievements: undefined;
   Settings: undefined;
+  Article: { name: ArticleName };
+  DeleteAccount: undefined;
 
   Moderation: undefined;
   Zones: undefined;

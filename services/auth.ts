@@ -1,13 +1,17 @@
 import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  type OAuthCredential,
   OAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithEmailAndPassword,
   signOut as endSession,
+  type User,
 } from 'firebase/auth';
 import type { Credentials } from '@/domain/accounts/fields';
 import { isRefusal, Refusal, type RefusalCode } from '@/domain/refusal';
@@ -56,18 +60,53 @@ export async function signUp({ auth }: Connection, { email, password }: Credenti
   await attempt(() => createUserWithEmailAndPassword(auth, email, password));
 }
 
-export async function signInWithApple(
-  { auth }: Connection,
-  { idToken, rawNonce }: AppleProof,
-): Promise<void> {
-  await attempt(() =>
-    signInWithCredential(auth, new OAuthProvider('apple.com').credential({ idToken, rawNonce })),
-  );
+function appleCredential({ idToken, rawNonce }: AppleProof): OAuthCredential {
+  return new OAuthProvider('apple.com').credential({ idToken, rawNonce });
 }
 
-export async function sendVerificationMail({ auth: { currentUser } }: Connection): Promise<void> {
+export async function signInWithApple({ auth }: Connection, proof: AppleProof): Promise<void> {
+  await attempt(() => signInWithCredential(auth, appleCredential(proof)));
+}
+
+function signedInUser({ auth: { currentUser } }: Connection): User {
   if (!currentUser) throw new Refusal('signed-out');
-  await attempt(() => sendEmailVerification(currentUser));
+  return currentUser;
+}
+
+/** A fresh sign-in as the same person, which deleting an account demands. */
+export async function confirmIdentity(
+  connection: Connection,
+  proof: AppleProof | { password: string },
+): Promise<void> {
+  const user = signedInUser(connection);
+  const credential =
+    'password' in proof
+      ? EmailAuthProvider.credential(user.email ?? '', proof.password)
+      : appleCredential(proof);
+  await attempt(() => reauthenticateWithCredential(user, credential));
+}
+
+export interface SignInDetails {
+  /** Null for an Apple account. */
+  email: string | null;
+  verified: boolean;
+}
+
+export function signInDetails(connection: Connection): SignInDetails {
+  const { email, emailVerified, providerData } = signedInUser(connection);
+  return {
+    email: providerData.some(({ providerId }) => providerId === 'apple.com') ? null : email,
+    verified: emailVerified,
+  };
+}
+
+export async function refreshSignIn(connection: Connection): Promise<SignInDetails> {
+  await attempt(() => signedInUser(connection).reload());
+  return signInDetails(connection);
+}
+
+export async function sendVerificationMail(connection: Connection): Promise<void> {
+  await attempt(() => sendEmailVerification(signedInUser(connection)));
 }
 
 /** Succeeds for an unknown address too, so that the form tells nobody who is a member. */

@@ -8,3 +8,5 @@ export interface AppConfig {
 }
 
 export const config: AppConfig = Constants.expoConfig?.extra ?? {};
+
+export const iosBundleId = Constants.expoConfig?.ios?.bundleIdentifier ?? '';

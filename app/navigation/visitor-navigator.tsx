@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useAgeGate } from '@/hooks/accounts/use-age-gate';
+import { ArticleScreen } from '../settings/article-screen';
 import { ResetPasswordScreen } from '../welcome/reset-password-screen';
 import type { VisitorRoutes } from '../welcome/routes';
 import { SignInScreen } from '../welcome/sign-in-screen';
@@ -21,6 +22,7 @@ export function VisitorNavigator(): ReactNode {
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
         <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
+        <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

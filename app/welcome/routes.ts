@@ -1,8 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Routes } from '@/constants/routes';
 
 export type VisitorRoutes = {
   Welcome: undefined;
   SignIn: undefined;
+  Article: Routes['Article'];
   ResetPassword: { email: string };
 };
 

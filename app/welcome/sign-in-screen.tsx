@@ -3,10 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { Segmented } from '@/components/ui/choices';
+import { Row } from '@/components/ui/layout';
 import { Failure, Notice } from '@/components/ui/notice';
 import { BackHeader, Headline, Screen } from '@/components/ui/screen';
 import { AppleButton } from '@/components/welcome/apple-button';
 import { EmailField, PasswordField } from '@/components/welcome/credential-fields';
+import { ARTICLES } from '@/constants/articles';
 import { PASSWORD_MIN, signInForm, signUpForm } from '@/domain/accounts/fields';
 import { isUnreachable } from '@/domain/refusal';
 import { useEnter } from '@/hooks/accounts/use-sign-in';
@@ -61,11 +63,25 @@ export function SignInScreen({ navigation }: VisitorScreenProps<'SignIn'>): Reac
         onSubmitEditing={() => submit()}
       />
       {isNew ? (
-        <Notice
-          icon="lock-closed"
-          title="Private from the start"
-          body="Other members never see your e-mail or date of birth, and your check-ins go only to friends unless you choose otherwise."
-        />
+        <>
+          <Notice
+            icon="lock-closed"
+            title="Private from the start"
+            body="Other members never see your e-mail or date of birth, and your check-ins go only to friends unless you choose otherwise."
+          />
+          <Row wrap>
+            {(['privacy', 'community-rules'] as const).map((name) => (
+              <Button
+                key={name}
+                small
+                grow
+                kind="quiet"
+                title={ARTICLES[name].title}
+                onPress={() => navigation.navigate('Article', { name })}
+              />
+            ))}
+          </Row>
+        </>
       ) : (
         <Button
           small

@@ -1,6 +1,6 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
-import { tint } from '@/constants/theme';
+import { type ColorName, tint } from '@/constants/theme';
 import { SPACE, TOUCH } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { Icon, type IconName } from './icon';
@@ -43,6 +43,14 @@ export function ListGroup({
   );
 }
 
+export function IconTile({ icon, color = 'primary' }: { icon: IconName; color?: ColorName }): ReactNode {
+  return (
+    <View style={[styles.icon, { backgroundColor: tint(useTheme().colors[color], 0.12) }]}>
+      <Icon name={icon} size={18} color={color} />
+    </View>
+  );
+}
+
 interface RowProps {
   title: string;
   detail?: string;
@@ -54,15 +62,9 @@ interface RowProps {
 }
 
 export function ListRow({ title, detail, icon, destructive, trailing, onPress }: RowProps): ReactNode {
-  const { colors } = useTheme();
-  const accent = destructive ? 'danger' : 'primary';
   const content = (
     <Row gap={SPACE.gap} style={styles.row}>
-      {icon && (
-        <View style={[styles.icon, { backgroundColor: tint(colors[accent], 0.12) }]}>
-          <Icon name={icon} size={18} color={accent} />
-        </View>
-      )}
+      {icon && <IconTile icon={icon} color={destructive ? 'danger' : 'primary'} />}
       <Column grow gap={0}>
         <Text color={destructive ? 'danger' : 'text'}>{title}</Text>
         {detail ? (

@@ -51,3 +51,5 @@ export type Credentials = z.output<typeof signInForm>;
 export const resetForm = z.object({ email });
 
 export const profileForm = z.object({ handle, displayName, birthDate });
+
+export const passwordForm = z.pick(signInForm, { password: true });

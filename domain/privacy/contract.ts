@@ -18,4 +18,6 @@ export const privacyActions = {
 
 export const privacyRefusals = {
   'stale-sign-in': 'Confirm that it is you by signing in again.',
+  'apple-not-revoked':
+    "Your account is being deleted, but Apple wasn't told. Remove Highground under Sign in with Apple, in your iPhone's Settings.",
 };
