@@ -1,0 +1,170 @@
+import { CATEGORY_ART } from '@/constants/category-art';
+import { CATEGORIES } from '@/domain/spots/spot';
+import { around, box, disc, oval, sparkle, star } from '../../rewards/outlines';
+import {
+  cloud,
+  CREAM,
+  fill,
+  glow,
+  gull,
+  line,
+  NIGHT,
+  pine,
+  type Scene,
+  specks,
+  sun,
+  turned,
+  WHITE,
+} from './scene';
+
+function footprint(x: number, y: number, size: number): string {
+  return oval(x, y, 2.8 * size, 3.9 * size) + oval(x, y + 6.3 * size, 2.1 * size, 1.7 * size);
+}
+
+export const EXPLORING_SCENES = {
+  'first-steps': {
+    sky: ['#FB923C', CREAM, CREAM],
+    shapes: [
+      ...sun(WHITE, 52, 33, 8),
+      fill('#8FD0A3', 'M0 42C16 28 32 30 48 38s32-2 48-8V96H0z'),
+      fill('#2F8A5E', pine(22, 49, 18) + pine(31, 46, 12) + pine(74, 48, 15)),
+      fill('#45A873', 'M0 52c20-8 38-11 58-8s28 4 38 2V96H0z'),
+      fill('#2F8A5E', 'M0 72c26-12 66-12 96-4V96H0z'),
+      fill('#FDE9C0', 'M50 43c-5 4-2 7-10 14S26 76 24 96H72c0-16-8-23-9-33s-10-13-8-20z'),
+      fill('#9A5B2E', footprint(43, 74, 1.15) + footprint(54, 65, 0.95) + footprint(48, 55, 0.65)),
+    ],
+  },
+  'settled-in': {
+    sky: ['#3730A3', '#C084FC', '#FED7AA'],
+    shapes: [
+      fill(WHITE, specks([28, 24], [40, 17], [76, 34], [19, 38])),
+      fill('#7C5AD6', 'M0 62 18 44l16 14 26-10 16-6 20 20V96H0z'),
+      fill('#35207A', pine(20, 72, 28) + pine(77, 72, 25)),
+      fill(WHITE, disc(60, 27, 2.4) + disc(63.5, 22.5, 3) + disc(59, 17, 2), 0.6),
+      fill('#5B3420', box(56, 32, 6, 14, 1)),
+      fill('#C07A43', 'M31 72V50l17-15 17 15v22z'),
+      line('#9A5B2E', 0.9, 'M32 54h32M32 60h32M32 66h32M35 48h26'),
+      line(NIGHT, 4.5, 'M27 53 48 34l21 19'),
+      fill('#FDE047', box(51, 55, 9, 9, 1.2) + disc(48, 45.5, 2.6)),
+      line('#9A5B2E', 1, 'M55.5 55v9M51 59.5h9'),
+      fill('#5B3420', 'M36 72V59a4.5 4.5 0 0 1 9 0v13z'),
+      fill(NIGHT, 'M0 74c28-5 68-5 96 0V96H0z'),
+      fill('#FDE047', 'M51 71h9l8 12H50z', 0.22),
+    ],
+  },
+  'all-rounder': {
+    sky: ['#0F766E', '#0B3440'],
+    shapes: [
+      fill('#F5BD35', disc(48, 48, 26)),
+      fill(CREAM, disc(48, 48, 23)),
+      line('#D9B66A', 0.8, disc(48, 48, 18)),
+      ...turned(45, [fill('#E8CF95', star(48, 48, 15, 4, 0.35))]),
+      fill('#C49A48', star(48, 48, 22, 4, 0.22)),
+      ...turned(36, [
+        fill('#6D28D9', 'M48 27l6 21H42z'),
+        fill('#9F75F5', 'M48 27v21h-6z'),
+        fill('#0B3440', 'M48 69l6-21H42z'),
+        fill('#2A6670', 'M48 69V48h-6z'),
+      ]),
+      fill(WHITE, disc(48, 48, 2.8)),
+      ...CATEGORIES.map((category, index) =>
+        fill(CATEGORY_ART[category].dark, disc(...around(48, 48, 32.5, index / CATEGORIES.length), 3.6)),
+      ),
+    ],
+  },
+  'park-life': {
+    sky: ['#38BDF8', '#E0F2FE'],
+    shapes: [
+      fill(WHITE, cloud(20, 50, 20) + cloud(76, 58, 18), 0.9),
+      line(WHITE, 0.9, 'M72 41c-4 5 4 7 0 12s-3 9-1 14'),
+      fill('#FDE047', 'M72 24l6 7-6 11-6-11z'),
+      fill('#F97316', 'M72 24l6 7h-6zM72 42l-6-11h6z'),
+      fill('#86D98B', 'M0 68c24-10 60-6 96-2V96H0z'),
+      fill('#4CB866', 'M0 80c30-12 62-10 96-4V96H0z'),
+      fill('#2F8A5E', oval(44, 75, 15, 2.6), 0.6),
+      fill('#15803D', disc(32, 44, 10) + disc(54, 44, 10) + disc(43, 34, 14) + disc(43, 46, 9)),
+      fill('#34B45E', disc(40, 31, 10) + disc(30, 42, 7) + disc(51, 38, 7)),
+      fill('#86EFAC', disc(37, 27, 3) + disc(28, 40, 1.8) + disc(43, 25, 1.4), 0.8),
+      line('#7A4524', 4.5, 'M43 73V55'),
+      line('#7A4524', 2.4, 'M43 56V45M43 58l-7-8M43 56l7-7'),
+      fill(WHITE, specks([28, 77], [60, 79], [66, 74], [52, 83], [36, 82])),
+    ],
+  },
+  'above-it-all': {
+    sky: ['#1D4ED8', '#7DD3FC', '#FCE7F3'],
+    shapes: [
+      ...sun(CREAM, 70, 31, 5),
+      fill('#8598DE', 'M0 72 22 42l20 30zM54 72l21-27 21 27z'),
+      fill('#5560BE', 'M14 78 47 20l35 58z'),
+      fill('#353A8C', 'M47 20l35 58H52l4-16-8-10 3-12z'),
+      fill(WHITE, 'M47 20 34 43l7-4 3 7 7-6z'),
+      fill('#C7D2FE', 'M47 20l14 23-6-1-4-2z'),
+      line(WHITE, 1.2, gull(26, 31, 4) + gull(34, 24, 2.8)),
+      fill('#DDE5FF', disc(14, 68, 11) + disc(32, 72, 10) + disc(62, 73, 9) + disc(80, 67, 11)),
+      fill(WHITE, disc(20, 80, 12) + disc(46, 84, 14) + disc(72, 82, 12) + disc(33, 86, 9) + disc(60, 88, 9)),
+    ],
+  },
+  hideaway: {
+    sky: [NIGHT, '#5B34B8', '#A78BFA'],
+    shapes: [
+      ...glow(CREAM, 48, 31, 17),
+      fill(CREAM, 'M57 34a9.5 9.5 0 1 1-12-12 8 8 0 0 0 12 12z'),
+      fill(WHITE, specks([32, 20], [64, 19], [66, 40], [31, 41]) + sparkle(56, 24, 2.6)),
+      fill('#45289A', 'M0 70c20-10 34-6 48-3s30-6 48 1V96H0z'),
+      fill(NIGHT, pine(19, 52, 32) + pine(77, 52, 32)),
+      line(NIGHT, 4, 'M19 50v30M77 50v30'),
+      fill(NIGHT, 'M0 78c30-4 66-4 96 0V96H0z'),
+      line(CREAM, 1, 'M20 55l8 3M76 55l-8 3'),
+      fill('#FB923C', 'M27 57c13 7 29 7 42 0-7 19-35 19-42 0z'),
+      line(CREAM, 1.4, 'M31 61.5c9 8 25 8 34 0'),
+      fill('#FDE047', specks([36, 52], [60, 50], [42, 80], [62, 79])),
+    ],
+  },
+  'best-seat': {
+    sky: ['#7C3AED', '#FB8A5C', '#FDE68A'],
+    shapes: [
+      ...sun(CREAM, 48, 48, 17),
+      line(NIGHT, 1.2, gull(66, 27, 3.5) + gull(30, 25, 2.6)),
+      fill('#B5539C', 'M0 62c14-8 26-6 42 0s34-6 54-3V96H0z'),
+      fill(NIGHT, 'M0 80c26-11 70-11 96 0V96H0z'),
+      fill(NIGHT, box(29, 45, 38, 4.2, 1.5) + box(29, 51.5, 38, 4.2, 1.5) + box(26, 60, 44, 4, 1.5)),
+      line(NIGHT, 2.6, 'M34 46v15M62 46v15M31 63l-1 11M65 63l1 11'),
+      line(NIGHT, 1.2, 'M20 75l-2-6M22 75l1-5M75 75l2-6M73 75v-4'),
+    ],
+  },
+  'setting-sail': {
+    sky: ['#22B8CF', '#CFFAFE', CREAM],
+    shapes: [
+      ...sun('#FDE047', 24, 38, 5),
+      fill(WHITE, cloud(74, 38, 16), 0.9),
+      fill('#1596B8', 'M0 60H96V96H0z'),
+      fill(WHITE, 'M50 22c10 9 16 21 18 35H50z'),
+      fill('#FB923C', 'M50 42h13.8l2 6H50z'),
+      fill('#7C3AED', 'M46 28v29H29c4-12 9-21 17-29z'),
+      line('#5B3420', 1.8, 'M48 17v45'),
+      fill('#FB923C', 'M48 15.5l8 2.5-8 3z'),
+      fill('#7A4524', 'M26 60h45l-8 11H33z'),
+      line(CREAM, 1.1, 'M30 63.5h37'),
+      fill('#0E7490', `M0 70${'q6 3 12-1 6 4 12 1'.repeat(4)}V96H0z`),
+      line(WHITE, 1.3, 'M28 77h10M44 80h14M62 76h7M14 65h6M76 64h6', 0.7),
+    ],
+  },
+  'far-and-wide': {
+    sky: ['#60A5FA', '#FBCFE8', '#FDE68A'],
+    shapes: [
+      fill(WHITE, cloud(21, 52, 20) + cloud(74, 62, 20), 0.9),
+      fill('#0D9488', 'M70.5 38a5 5 0 1 1 9 0L76 43h-2z' + box(73.8, 44.2, 2.4, 2, 0.5)),
+      fill('#A78BFA', 'M0 80l22-12 18 10 16-5 14-3 26 12V96H0z'),
+      fill('#6D43CF', 'M0 88c24-10 60-10 96-2V96H0z'),
+      line('#5B3420', 0.9, 'M43 57l2 8M53 57l-2 8'),
+      fill('#6D28D9', 'M48 16c12 0 19 8 19 18 0 9-8 16-13 23H42c-5-7-13-14-13-23 0-10 7-18 19-18z'),
+      fill(
+        '#FB923C',
+        'M48 16c8 0 12.5 8 12.5 18 0 9-5.5 16-8.5 23h-8c-3-7-8.5-14-8.5-23 0-10 4.5-18 12.5-18z',
+      ),
+      fill(CREAM, 'M48 16c3 0 5 8 5 18 0 9-2.5 16-3.5 23h-3c-1-7-3.5-14-3.5-23 0-10 2-18 5-18z'),
+      fill(NIGHT, box(41.5, 55.5, 13, 3, 1.2)),
+      fill('#9A5B2E', box(43.5, 64, 9, 7, 1.8)),
+    ],
+  },
+} satisfies Record<string, Scene>;
