@@ -1,34 +1,65 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { DURATION } from '@/constants/tokens';
-import { PHOTO_EDGES } from '@/domain/photos/fields';
 import type { Picture } from '@/domain/photos/photo';
+import type { Size } from '@/domain/photos/sizes';
+import { useIsOnline } from '@/hooks/data/loaded';
+import { retryBrokenPhotos, usePhotoSource } from '@/hooks/photos/use-photo-source';
+import { MediaPill } from './media-pill';
 
 interface Props {
   picture: Picture;
   /** About how large it is drawn, in points. This picks the file; `style` lays it out. */
-  box: { width: number; height: number };
+  box: Size;
   style?: StyleProp<ViewStyle>;
+  /** Keeps every pixel of the file in memory, for zooming in. */
+  zoomable?: boolean;
 }
 
-export function PhotoImage({ picture, box, style = box }: Props): ReactNode {
-  const scale = Math.max(box.width / picture.width, box.height / picture.height) * PixelRatio.get();
-  const neededEdge = Math.max(picture.width, picture.height) * scale;
-  const size = (['thumbUrl', 'mediumUrl'] as const).find((each) => PHOTO_EDGES[each] >= neededEdge) ?? 'url';
+const WIDE_ENOUGH_FOR_WORDS = 140;
+
+/** It has no button role, because a photo usually lies inside a button already. */
+function Broken({ worded }: { worded: boolean }): ReactNode {
+  if (!useIsOnline()) {
+    return (
+      <View style={[StyleSheet.absoluteFill, styles.centre]}>
+        <MediaPill icon="cloud-offline" />
+      </View>
+    );
+  }
+  return (
+    <Pressable tabIndex={-1} onPress={retryBrokenPhotos} style={[StyleSheet.absoluteFill, styles.centre]}>
+      <MediaPill icon="refresh" title={worded ? 'Tap to retry' : undefined} />
+    </Pressable>
+  );
+}
+
+export function PhotoImage({ picture, box, style = box, zoomable }: Props): ReactNode {
+  const { uri, onError } = usePhotoSource(picture, box);
   return (
     <View style={[styles.frame, style]}>
       <Image
-        source={picture[size]}
+        source={uri}
+        onError={onError}
         placeholder={{ thumbhash: picture.thumbhash }}
         placeholderContentFit="cover"
         recyclingKey={picture.id}
-        transition={DURATION.imageFade}
+        cachePolicy="memory-disk"
+        allowDownscaling={!zoomable}
+        loading="eager"
+        draggable={false}
+        transition={useReducedMotion() ? 0 : DURATION.imageFade}
         accessibilityLabel={picture.caption ?? 'Photo'}
         style={StyleSheet.absoluteFill}
       />
+      {uri === null && <Broken worded={box.width >= WIDE_ENOUGH_FOR_WORDS} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+});

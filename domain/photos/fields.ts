@@ -6,6 +6,16 @@ export const MOST_PHOTOS_A_POST = 5;
 /** The long edge of each stored size, in pixels. */
 export const PHOTO_EDGES = { url: 2048, mediumUrl: 1080, thumbUrl: 400 } as const;
 
+export type PhotoSize = keyof typeof PHOTO_EDGES;
+/** Largest first. */
+export const PHOTO_SIZES = Object.keys(PHOTO_EDGES) as PhotoSize[];
+
+export function filesOf(photo: Record<PhotoSize, string>): string[] {
+  return PHOTO_SIZES.map((size) => photo[size]);
+}
+
+export const captionForm = z.object({ caption: z.nullish(line(0, CAPTION_MAX)) });
+
 export const mediaUrl = z.string().check(z.minLength(1), z.maxLength(1000));
 
 const edge = z.int().check(z.gte(1), z.lte(PHOTO_EDGES.url));
@@ -18,7 +28,7 @@ export const uploadedPhoto = z.object({
   thumbhash: z.string().check(z.regex(/^[A-Za-z0-9+/]{7,64}={0,2}$/)),
   width: edge,
   height: edge,
-  caption: z.nullish(line(0, CAPTION_MAX)),
+  ...captionForm.shape,
 });
 
 export type UploadedPhoto = z.output<typeof uploadedPhoto>;

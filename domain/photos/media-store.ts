@@ -13,10 +13,20 @@ export interface StoredMedia {
 
 /** Keeps photo files. The operator supplies one. */
 export interface MediaStore {
-  /** Stores `file` at a URL that ends in `path`. Progress runs from 0 to 1. Safe to repeat. */
-  upload(file: MediaFile, path: string, onProgress: (fraction: number) => void): Promise<StoredMedia>;
+  /**
+   * Stores `file` at a URL that ends in `path`. Progress runs from 0 to 1. Safe to repeat.
+   * A store that cannot stop halfway may ignore `signal`.
+   */
+  upload(
+    file: MediaFile,
+    path: string,
+    onProgress: (fraction: number) => void,
+    signal?: AbortSignal,
+  ): Promise<StoredMedia>;
   /** Succeeds too when the file is already gone. */
   remove(url: string): Promise<void>;
+  /** The URI from which this device draws a stored URL. Without it, the URL itself is drawn. */
+  uriFor?(url: string): string;
 }
 
 /** Where a member's file goes. `name` must be unguessable: a UUID. */

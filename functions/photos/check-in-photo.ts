@@ -1,0 +1,30 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { CheckIn } from '@/domain/check-ins/check-in';
+import { pictureOf } from '@/domain/photos/photo';
+import type { Server } from '../core/server';
+import { Work } from '../core/work';
+
+/** Gives a check-in's photo the audience that the check-in has once the work is saved. */
+export async function alignCheckInPhoto(work: Work, { photoId, visibility, status }: CheckIn): Promise<void> {
+  if (!photoId) return;
+  const ref = work.db.photos.doc(photoId);
+  const photo = await work.read(ref);
+  if (!photo) return;
+
+  const shared = visibility === 'public' && status === 'visible';
+  if (status === 'removed') work.update(ref, { shared, status });
+  else if (shared !== photo.shared) work.update(ref, { shared });
+}
+
+/** Brings the copy that a check-in embeds into line with its photo. */
+export function refreshEmbeddedPhoto(server: Server, checkInId: string, photoId: string): Promise<void> {
+  return Work.run(server, async (work) => {
+    const ref = work.db.checkIns.doc(checkInId);
+    const [checkIn, stored] = await Promise.all([work.read(ref), work.read(work.db.photos.doc(photoId))]);
+    if (checkIn?.photoId !== photoId) return;
+
+    const photo = stored?.status === 'visible' ? pictureOf(stored) : null;
+    if (!stored) work.update(ref, { photo, photoId: null });
+    else if (!isDeepStrictEqual(photo, checkIn.photo)) work.update(ref, { photo });
+  });
+}

@@ -1,0 +1,83 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
+import type { PhotoSource } from '@/domain/photos/picked';
+import { deleteDraftFolder, draftFileUri } from '@/services/photo-files';
+import { pickPhotos } from '@/services/photo-picker';
+import { type DraftFile, prepareAvatar, whyUnprepared } from '@/services/photo-pipeline';
+import { showFailure } from '../feedback/toast';
+import { useUploads } from './use-uploads';
+
+type Stage =
+  | { is: 'idle' | 'denied' }
+  | { is: 'busy'; progress: number; previewUri?: string }
+  | { is: 'failed'; problem: string; retry?(): void };
+
+interface AvatarUpload {
+  stage: Stage;
+  pick(source: PhotoSource): void;
+  cancel(): void;
+}
+
+const IDLE: Stage = { is: 'idle' };
+
+/** Picks, crops and uploads an avatar. Uploads that the profile did not end up with are removed afterwards. */
+export function useAvatarUpload(userId: string, onUploaded: (url: string) => void): AvatarUpload {
+  const uploads = useUploads(userId);
+  const [folder] = useState(randomUUID);
+  const [stage, setStage] = useState<Stage>(IDLE);
+  const sending = useRef<AbortController>(null);
+  const sent = useRef<string[]>([]);
+
+  useEffect(() => {
+    const leave = (): void => {
+      sending.current?.abort();
+      const removals = sent.current.splice(0).map((url) => uploads.removeUnlessPosted([url]));
+      Promise.all([deleteDraftFolder(folder), ...removals]).catch(showFailure);
+    };
+    return leave;
+  }, [uploads, folder]);
+
+  async function send(file: DraftFile, name: string, cancelled: AbortSignal): Promise<void> {
+    if (cancelled.aborted) return;
+    try {
+      const previewUri = await draftFileUri(folder, file.name);
+      const onProgress = (progress: number): void => setStage({ is: 'busy', progress, previewUri });
+      onProgress(0);
+      const url = await uploads.send(file, onProgress, cancelled);
+      sent.current.push(url);
+      onUploaded(url);
+      setStage(IDLE);
+    } catch {
+      if (!cancelled.aborted)
+        setStage({
+          is: 'failed',
+          problem: `${name} didn't upload.`,
+          retry: () => void send(file, name, cancelled),
+        });
+    }
+  }
+
+  async function pick(source: PhotoSource): Promise<void> {
+    const picked = await pickPhotos({ source, most: 1, square: true });
+    if (picked === 'denied') return setStage({ is: 'denied' });
+    const [file] = picked;
+    if (!file) return;
+
+    sending.current = new AbortController();
+    const { signal } = sending.current;
+    setStage({ is: 'busy', progress: 0 });
+    await prepareAvatar(file, folder).then(
+      (square) => send(square, file.name, signal),
+      (error: unknown) => setStage({ is: 'failed', problem: whyUnprepared(file.name, error) }),
+    );
+  }
+
+  return {
+    stage,
+    pick: (source) => void pick(source).catch(showFailure),
+    cancel() {
+      sending.current?.abort();
+      setStage(IDLE);
+    },
+  };
+}
