@@ -12,3 +12,7 @@ export function readRecentStrains(
     query(collection(firestore, `users/${userId}/strainLog`), orderBy('lastTriedAt', 'desc'), limit(most)),
   );
 }
+
+export function readStrainLog({ firestore }: Connection, userId: string): Promise<StrainLogEntry[]> {
+  return readQuery(collection(firestore, `users/${userId}/strainLog`));
+}

@@ -2,7 +2,9 @@ import * as z from 'zod/mini';
 import { action } from '../action';
 import { mediaUrl } from '../photos/fields';
 import { MINIMUM_AGE } from './age';
-import { handle, profileForm } from './fields';
+import { displayName, handle, profileForm } from './fields';
+
+export const editProfileForm = z.object({ displayName, avatarUrl: z.nullable(mediaUrl) });
 
 export const accountActions = {
   checkHandle: action('signedIn', z.object({ handle })).returns<{ available: boolean }>(),
@@ -14,6 +16,8 @@ export const accountActions = {
       avatarUrl: z.nullish(mediaUrl),
     }),
   ).returns(),
+  /** What is left out stays as it is. A suspended member can only remove their avatar. */
+  editProfile: action('member', z.partial(editProfileForm)).returns(),
 };
 
 export const accountRefusals = {

@@ -3,16 +3,20 @@ import type { Millis } from '../time';
 import { type Achievement, ACHIEVEMENTS } from './catalogue';
 import { meets, progressOn } from './criterion';
 
-/** `userAchievements/{userId}_{achievementId}`: read by its owner alone. */
+/** `userAchievements/{awardId}`: read by its owner alone. */
 export interface UserAchievement {
   userId: string;
   achievementId: string;
   earnedAt: Millis;
 }
 
+export function awardId(userId: string, achievementId: string): string {
+  return `${userId}_${achievementId}`;
+}
+
 type Holder = Pick<User, 'stats' | 'achievementIds'>;
 
-export const REWARD_WAITS = 'The reward comes with your tenth check-in or third spot.';
+export const REWARD_WAITS = 'Rewards wait until your tenth check-in or third spot.';
 
 /** A newcomer earns badges, but is paid for none yet: throwaway accounts could befriend and upvote each other. */
 export function isNewcomer({ checkIns, spots }: Stats): boolean {

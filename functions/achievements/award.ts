@@ -1,5 +1,11 @@
 import type { User } from '@/domain/accounts/user';
-import { dueAchievements, hasReward, isNewcomer, type UserAchievement } from '@/domain/achievements/awards';
+import {
+  awardId,
+  dueAchievements,
+  hasReward,
+  isNewcomer,
+  type UserAchievement,
+} from '@/domain/achievements/awards';
 import { type Achievement, achievementsAmong } from '@/domain/achievements/catalogue';
 import type { Trigger } from '../core/area';
 import { collectionOf } from '../core/collections';
@@ -21,7 +27,7 @@ async function grant(work: Work, user: User, achievement: Achievement): Promise<
   user.xpUnpublished = true;
 
   const awards = collectionOf<UserAchievement>(work.server.firestore, 'userAchievements');
-  work.set(awards.doc(`${user.id}_${id}`), { userId: user.id, achievementId: id, earnedAt: work.now });
+  work.set(awards.doc(awardId(user.id, id)), { userId: user.id, achievementId: id, earnedAt: work.now });
   await notify(work, { userId: user.id, type: 'achievement', refId: id, message: `You earned ${title}.` });
 }
 
