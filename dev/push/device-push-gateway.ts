@@ -1,4 +1,8 @@
 import type { Adapters } from '@/contexts/adapters';
 import type { Connection } from '@/services/connection';
+import { inboxWatcher } from './inbox-watcher';
+import { systemTray } from './system-tray';
 
-export const devicePushGateway: (connection: Connection) => Adapters['push'] = () => null;
+export function devicePushGateway(connection: Connection): Adapters['push'] {
+  return inboxWatcher(connection, systemTray);
+}

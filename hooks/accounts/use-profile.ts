@@ -1,23 +1,47 @@
+import { type QueryKey, useQueries } from '@tanstack/react-query';
 import { useAdapters } from '@/contexts/adapters';
 import { useMember } from '@/contexts/member';
 import type { Profile } from '@/domain/accounts/user';
-import { readDoc } from '@/services/firestore';
+import type { Connection } from '@/services/connection';
+import { readIfAllowed } from '@/services/withheld';
 import type { Loaded } from '../data/loaded';
 import { useFetched } from '../data/use-fetched';
 
 export const PROFILES_KEY = ['profile'];
 
+function cardQuery(
+  connection: Connection,
+  userId: string,
+): { queryKey: QueryKey; queryFn(): Promise<Profile | null> } {
+  return {
+    queryKey: [...PROFILES_KEY, userId],
+    queryFn: () => readIfAllowed<Profile>(connection, `profiles/${userId}`),
+  };
+}
+
+/** Answers for the cards that need no read, and with undefined for the rest. */
+function useKnownCard(): (userId: string) => Profile | null | undefined {
+  const { me, circle } = useMember();
+  return (userId) => (userId === me.id ? me : circle.hiddenIds.includes(userId) ? null : undefined);
+}
+
 /** A member's card: live for oneself, and null for someone who is blocked or gone. */
 export function useProfile(userId: string): Loaded<Profile | null> {
-  const { connection } = useAdapters();
-  const { me, circle } = useMember();
-  const known = userId === me.id ? me : circle.hiddenIds.includes(userId) ? null : undefined;
-  const card = useFetched(
-    [...PROFILES_KEY, userId],
-    () => readDoc<Profile>(connection, `profiles/${userId}`),
-    {
-      enabled: known === undefined,
-    },
-  );
+  const { queryKey, queryFn } = cardQuery(useAdapters().connection, userId);
+  const known = useKnownCard()(userId);
+  const card = useFetched(queryKey, queryFn, { enabled: known === undefined });
   return known === undefined ? card : { ...card, data: known, error: null };
+}
+
+/** The cards that have loaded so far, without those of members who are blocked or gone. */
+export function useProfiles(userIds: string[]): Profile[] {
+  const { connection } = useAdapters();
+  const known = userIds.map(useKnownCard());
+  const cards = useQueries({
+    queries: userIds.map((id, index) => ({
+      ...cardQuery(connection, id),
+      enabled: known[index] === undefined,
+    })),
+  });
+  return known.flatMap((card, index) => (card === undefined ? cards[index]?.data : card) ?? []);
 }
