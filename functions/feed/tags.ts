@@ -1,20 +1,26 @@
 import type { CheckIn } from '@/domain/check-ins/check-in';
 import type { Circle } from '@/domain/friends/circle';
+import { rememberRemovedTag } from '../check-ins/removed-tags';
 import type { Change, Handler } from '../core/area';
 import { pagesOf } from '../core/reads';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
 import { notify, withdrawNotice } from '../notifications/notify';
 
-async function untag(work: Work, checkInId: string, userId: string): Promise<void> {
+/** Returns whether there was such a tag. */
+async function untag(work: Work, checkInId: string, userId: string): Promise<boolean> {
   const ref = work.db.checkIns.doc(checkInId);
   const tagged = (await work.read(ref))?.taggedUserIds ?? [];
-  if (tagged.includes(userId)) work.update(ref, { taggedUserIds: tagged.filter((id) => id !== userId) });
+  if (!tagged.includes(userId)) return false;
+  work.update(ref, { taggedUserIds: tagged.filter((id) => id !== userId) });
+  return true;
 }
 
 /** Answers alike whether or not there is such a check-in. */
 export const removeTag: Handler<'removeTag'> = (call, { checkInId }) =>
-  call.commit((work, user) => untag(work, checkInId, user.id));
+  call.commit(async (work, user) => {
+    if (await untag(work, checkInId, user.id)) rememberRemovedTag(work, checkInId, user.id);
+  });
 
 export async function dropTags(server: Server, authorId: string, taggedId: string): Promise<void> {
   const tagging = server.db.checkIns
