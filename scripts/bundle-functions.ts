@@ -1,6 +1,7 @@
 import type { BuildOptions } from 'esbuild';
+import { ensureGazetteer } from './gazetteer/ensure';
 
-/** How a folder's `index.ts` becomes the `lib/` that Cloud Functions loads. */
+/** How a folder's `index.ts` becomes the `lib/` that Cloud Functions loads, with the gazetteer beside it. */
 export function functionsBuild(folder: string): BuildOptions {
   return {
     entryPoints: [`${folder}/index.ts`],
@@ -10,5 +11,6 @@ export function functionsBuild(folder: string): BuildOptions {
     target: 'node20',
     sourcemap: true,
     external: ['firebase-admin', 'firebase-functions'],
+    plugins: [{ name: 'gazetteer', setup: (build) => build.onStart(() => ensureGazetteer(folder)) }],
   };
 }

@@ -32,6 +32,11 @@ export function packPin({ id, lat, lng, category, ratingAvg, ratingCount, name }
   ];
 }
 
+/** A spot's pin as tiles store it. Its rounded position, not the spot's own, decides its cell. */
+export function asPin(spot: Pin): Pin {
+  return unpackPin(packPin(spot));
+}
+
 export function unpackPin([id, lat, lng, category, ratingAvg, ratingCount, name]: PackedPin): Pin {
   return { id, lat, lng, category: CATEGORIES[category] ?? 'other', ratingAvg, ratingCount, name };
 }

@@ -30,18 +30,30 @@ export function tileId(cell: string): string {
   return cell || 'world';
 }
 
-export function packTile({ pins, crowds }: Tile): MapTile | null {
-  if (pins.length + crowds.length === 0) return null;
-  // A fixed order makes equal tiles equal strings.
-  const byId = [...pins].sort((a, b) => (a.id < b.id ? -1 : 1));
-  const byCell = [...crowds].sort((a, b) => (a.cell < b.cell ? -1 : 1));
-  return { packed: JSON.stringify([byId.map(packPin), byCell]) };
+/** A fixed order makes equal tiles equal strings, down to the last digit of a crowd's centre. */
+function ordered({ pins, crowds }: Tile): Tile {
+  return {
+    pins: [...pins].sort((a, b) => (a.id < b.id ? -1 : 1)),
+    crowds: [...crowds].sort((a, b) => (a.cell < b.cell ? -1 : 1)),
+  };
+}
+
+export function packTile(tile: Tile): MapTile | null {
+  const { pins, crowds } = ordered(tile);
+  return pins.length + crowds.length > 0 ? { packed: JSON.stringify([pins.map(packPin), crowds]) } : null;
 }
 
 export function unpackTile(stored: MapTile | null): Tile {
   if (!stored) return { pins: [], crowds: [] };
   const [pins, crowds] = JSON.parse(stored.packed) as [PackedPin[], Crowd[]];
   return { pins: pins.map(unpackPin), crowds };
+}
+
+export type ReadTile = (cell: string) => Promise<Tile>;
+
+/** Reads tiles by cell, given a way to read `mapTiles` documents by id. */
+export function tileReader(read: (id: string) => Promise<MapTile | null>): ReadTile {
+  return async (cell) => unpackTile(await read(tileId(cell)));
 }
 
 export function crowdSize({ counts }: Pick<Crowd, 'counts'>): number {
@@ -72,7 +84,8 @@ function join(a: Crowd, b: Crowd): Crowd {
 /** What a cell's tile adds to its parent's: its pins while they are few, else one crowd. */
 export function summarise(cell: string, tile: Tile): Tile {
   if (tile.crowds.length === 0 && tile.pins.length <= MOST_SINGLE_PINS) return tile;
-  const parts = [...tile.pins.map((pin) => crowdOfOne(pin, cell)), ...tile.crowds];
+  const { pins, crowds } = ordered(tile);
+  const parts = [...pins.map((pin) => crowdOfOne(pin, cell)), ...crowds];
   return { pins: [], crowds: [{ ...parts.reduce(join), cell }] };
 }
 

@@ -1,12 +1,18 @@
 import { type Bounds, contains, encloses, overlaps } from '../geo/bounds';
 import { cellsCovering, finestLength } from '../geo/cells';
 import { CATEGORIES, type Category } from '../spots/spot';
-import { crowdSize, LEAF_LENGTH, mergeTiles, MOST_SINGLE_PINS, type Tile } from './tiles';
+import { crowdSize, LEAF_LENGTH, mergeTiles, MOST_SINGLE_PINS, type ReadTile, type Tile } from './tiles';
 
 const FIRST_READS = 9;
 const READ_BUDGET = 16;
 
-function narrow({ pins, crowds }: Tile, view: Bounds, categories: readonly Category[]): Tile {
+/** The finest few cells that cover an area. */
+export function firstCells(area: Bounds): string[] {
+  return cellsCovering(area, finestLength(area, LEAF_LENGTH, FIRST_READS));
+}
+
+/** The part of a tile that is in a view and of some categories. */
+export function narrow({ pins, crowds }: Tile, view: Bounds, categories: readonly Category[]): Tile {
   return {
     pins: pins.filter((pin) => categories.includes(pin.category) && contains(view, pin)),
     crowds: crowds
@@ -22,13 +28,9 @@ function narrow({ pins, crowds }: Tile, view: Bounds, categories: readonly Categ
  * The spots of some categories in a view. Crowds that the view cuts through are opened while reads are
  * left, and beyond that only while the view may hold few enough spots to show each one.
  */
-export async function loadView(
-  view: Bounds,
-  categories: readonly Category[],
-  read: (cell: string) => Promise<Tile>,
-): Promise<Tile> {
+export async function loadView(view: Bounds, categories: readonly Category[], read: ReadTile): Promise<Tile> {
   let seen: Tile = { pins: [], crowds: [] };
-  let cells = cellsCovering(view, finestLength(view, LEAF_LENGTH, FIRST_READS));
+  let cells = firstCells(view);
   let reads = 0;
   while (cells.length > 0) {
     const opened = new Set(cells);
@@ -43,11 +45,14 @@ export async function loadView(
       (sum, crowd) => sum + (cut.includes(crowd) ? 0 : crowdSize(crowd)),
       seen.pins.length,
     );
-    const room = Math.max(READ_BUDGET - reads, surelyInView <= MOST_SINGLE_PINS ? 1 : 0);
-    cells = cut
-      .sort((a, b) => crowdSize(b) - crowdSize(a))
-      .slice(0, room)
-      .map((crowd) => crowd.cell);
+    const mayBeFew = surelyInView <= MOST_SINGLE_PINS;
+    const room = Math.max(READ_BUDGET - reads, Number(mayBeFew));
+    // A category filter can leave so little of the crowds inside the view that they too become pins.
+    const next =
+      mayBeFew && cut.length === 0
+        ? seen.crowds
+        : cut.sort((a, b) => crowdSize(b) - crowdSize(a)).slice(0, room);
+    cells = next.map((crowd) => crowd.cell);
   }
   return seen;
 }

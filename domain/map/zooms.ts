@@ -1,2 +1,10 @@
 /** How close the map goes, counted in 256-point tiles as Google Maps does. */
-export const ZOOMS = { city: 12, town: 13.5, quarter: 14.5, walk: 15.5, street: 16.5, spot: 17 } as const;
+export const ZOOMS = {
+  country: 6,
+  city: 13.2,
+  town: 14,
+  quarter: 15,
+  walk: 15.5,
+  street: 16.5,
+  spot: 17,
+} as const;

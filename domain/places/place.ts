@@ -1,6 +1,14 @@
 import type { Point } from '../geo/point';
 
-export const PLACE_KINDS = ['city', 'neighbourhood', 'street', 'address', 'park', 'landmark'] as const;
+export const PLACE_KINDS = [
+  'country',
+  'city',
+  'neighbourhood',
+  'street',
+  'address',
+  'park',
+  'landmark',
+] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
 export interface Place extends Point {
