@@ -41,3 +41,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
 export function useTheme(): Theme {
   return use(ThemeContext);
 }
+
+/** For what lies on black in either theme, as in the photo viewer. */
+export function AlwaysDark({ children }: { children: ReactNode }): ReactNode {
+  return <ThemeContext value={THEMES.dark}>{children}</ThemeContext>;
+}

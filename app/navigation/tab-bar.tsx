@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import type { TabRoutes } from '@/constants/routes';
 import { SPACE } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
+import { useUnreadCount } from '@/hooks/notifications/use-unread';
 
 /** In the order of the bar. */
 export const TAB_ICONS = {
@@ -19,6 +20,7 @@ export const TAB_ICONS = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
+  const unread = useUnreadCount() > 0;
   return (
     <View
       role="tablist"
@@ -49,6 +51,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             style={styles.tab}
           >
             <Icon name={current ? icon : `${icon}-outline`} size={24} color={color} />
+            {name === 'Feed' && unread && (
+              <View
+                style={[styles.dot, { backgroundColor: colors.primary, borderColor: colors.background }]}
+              />
+            )}
             <Text variant="caption" color={color} maxFontSizeMultiplier={1.15} style={styles.label}>
               {name}
             </Text>
@@ -62,5 +69,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth, paddingTop: 6 },
   tab: { flex: 1, alignItems: 'center', gap: 2 },
+  dot: {
+    position: 'absolute',
+    top: 0,
+    left: '50%',
+    marginLeft: 7,
+    width: 12,
+    height: 12,
+    borderRadius: 6,
+    borderWidth: 2,
+  },
   label: { fontSize: 11, width: 84, textAlign: 'center' },
 });

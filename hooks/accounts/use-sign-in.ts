@@ -12,11 +12,13 @@ import {
   signUp,
   watchSignIn,
 } from '@/services/auth';
-import { handDeviceTo } from '@/storage/member-storage';
+import { handDeviceTo, lastHolder } from '@/storage/member-storage';
 import { showFailure, showToast } from '../feedback/toast';
 import { useAgeGate } from './use-age-gate';
 
 type Entry = { by: 'signIn' | 'signUp'; credentials: Credentials } | { by: 'apple' };
+
+const PATIENCE_MS = 1500;
 
 /** Who is signed in: undefined until that is known, then an id or null. */
 export function useSignedInId(): string | null | undefined {
@@ -31,6 +33,13 @@ export function useSignedInId(): string | null | undefined {
       }),
     [connection],
   );
+
+  // Firebase checks a stored sign-in before it reports it, which on a dead signal takes up to a minute.
+  useEffect(() => {
+    const assume = (id: string | null): void => setUserId((known) => (known === undefined ? id : known));
+    const timer = setTimeout(() => lastHolder().then(assume, showFailure), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return userId;
 }
 
