@@ -21,6 +21,9 @@ const TITLES = [
   'Summiteer',
 ];
 
+/** Ranks go on for ever, but from this one on they share a title. */
+export const TITLED_RANKS = TITLES.length + 1;
+
 export function rankTitle(rank: number): string {
   return TITLES[rank - 1] ?? 'Legend';
 }
