@@ -1,57 +1,43 @@
 import type { ReactNode } from 'react';
-import { PostingNotice } from '@/components/accounts/posting-notice';
 import { announceCheckIn } from '@/components/check-ins/announce-check-in';
 import { CheckInFields } from '@/components/check-ins/check-in-fields';
+import { PostingFooter } from '@/components/check-ins/posting-footer';
 import { RangeCard } from '@/components/check-ins/range-card';
-import { Button } from '@/components/ui/button';
-import { Failure } from '@/components/ui/notice';
+import { PhotoTray } from '@/components/photos/photo-tray';
 import { BackHeader, Screen } from '@/components/ui/screen';
 import { WhenLoaded } from '@/components/ui/when-loaded';
 import type { ScreenProps } from '@/constants/routes';
 import { useMember } from '@/contexts/member';
-import { useCanPost } from '@/hooks/accounts/use-account';
 import { useCheckIn } from '@/hooks/check-ins/use-check-in';
 import { useCheckInForm } from '@/hooks/check-ins/use-check-in-form';
-import { useRequestId } from '@/hooks/data/use-request-id';
+import { usePostDraft } from '@/hooks/check-ins/use-post-draft';
 import { useSpot } from '@/hooks/spots/use-spot';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useGoalProgress } from '@/hooks/store/use-goal-progress';
+import { useLeave } from '@/hooks/use-leave';
 
-export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): ReactNode {
-  const { spotId } = route.params;
+function Composer({ spotId }: { spotId: string }): ReactNode {
   const { me } = useMember();
   const detail = useSpot(spotId);
-  const requestId = useRequestId();
-  const checkIn = useCheckIn();
-  const canPost = useCanPost();
-  const { control, handleSubmit, formState } = useCheckInForm({
-    form: 'flower',
-    visibility: me.defaultVisibility,
+  const goalProgress = useGoalProgress();
+  const leave = useLeave();
+  const form = useCheckInForm({ form: 'flower', visibility: me.defaultVisibility });
+  const draft = usePostDraft(`check-in-${spotId}`, form, 1);
+  const checkIn = useCheckIn(spotId, draft, (outcome) => {
+    announceCheckIn(outcome, goalProgress(outcome.buds));
+    leave();
   });
-  const release = useLeaveGuard(formState.isDirty);
-
-  const post = handleSubmit((details) =>
-    checkIn.mutate(
-      { ...details, spotId, requestId },
-      {
-        onSuccess(outcome) {
-          announceCheckIn(outcome);
-          release();
-          navigation.goBack();
-        },
-      },
-    ),
-  );
 
   return (
     <Screen
       header={<BackHeader title="Check in" />}
       footer={
         detail.data && (
-          <>
-            <PostingNotice offlineBody="A check-in needs a live location check, so it can't be saved for later." />
-            {canPost && <Failure error={checkIn.error} />}
-            <Button title="Post check-in" disabled={!canPost} busy={checkIn.isPending} onPress={post} />
-          </>
+          <PostingFooter
+            title={checkIn.isPending && draft.tray.busy ? 'Waiting for the photo…' : 'Post check-in'}
+            offlineBody="A check-in needs a live location check, so it can't be saved for later."
+            posting={checkIn}
+            onPress={form.handleSubmit((details) => checkIn.mutate(details))}
+          />
         )
       }
     >
@@ -59,10 +45,16 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
         {(loaded) => (
           <>
             <RangeCard detail={loaded} />
-            <CheckInFields control={control} />
+            <CheckInFields control={form.control} />
+            <PhotoTray tray={draft.tray} label="Photo" aside="Optional" />
           </>
         )}
       </WhenLoaded>
     </Screen>
   );
+}
+
+/** A link to another spot's composer reuses the screen, and must not inherit this one's draft. */
+export function CheckInScreen({ route: { params } }: ScreenProps<'CheckIn'>): ReactNode {
+  return <Composer key={params.spotId} spotId={params.spotId} />;
 }

@@ -1,30 +1,20 @@
 import type { ReactNode } from 'react';
-import { type Control, Controller } from 'react-hook-form';
-import { AUDIENCES, FORM_NAMES, NOTE_MAX, VISIBILITY_NAMES } from '@/domain/check-ins/check-in';
+import { type Control, Controller, useWatch } from 'react-hook-form';
+import { FORM_NAMES, NOTE_MAX } from '@/domain/check-ins/check-in';
 import type { CheckInForm } from '@/domain/check-ins/contract';
-import { ChipChoice, Segmented } from '../ui/choices';
+import { TagPicker } from '../friends/tag-picker';
+import { ChipChoice } from '../ui/choices';
 import { Field } from '../ui/field';
 import { FormField } from '../ui/text-field';
 import { StrainPicker } from './strain-picker';
+import { VisibilityField } from './visibility-field';
 
 /** What a member says in a check-in, whether new or edited. */
 export function CheckInFields({ control }: { control: Control<CheckInForm> }): ReactNode {
+  const visibility = useWatch({ control, name: 'visibility' });
   return (
     <>
-      <Controller
-        control={control}
-        name="visibility"
-        render={({ field }) => (
-          <Field label="Who can see it" hint={AUDIENCES[field.value]}>
-            <Segmented
-              label="Who can see it"
-              options={VISIBILITY_NAMES}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
-      />
+      <VisibilityField control={control} />
       <Controller
         control={control}
         name="strainText"
@@ -54,6 +44,13 @@ export function CheckInFields({ control }: { control: Control<CheckInForm> }): R
         multiline
         most={NOTE_MAX}
       />
+      {visibility !== 'private' && (
+        <Controller
+          control={control}
+          name="taggedUserIds"
+          render={({ field }) => <TagPicker value={field.value ?? []} onChange={field.onChange} />}
+        />
+      )}
     </>
   );
 }

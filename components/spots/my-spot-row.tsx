@@ -4,16 +4,15 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { MySpot } from '@/domain/spots/contract';
 import { canOpen } from '@/domain/spots/spot';
-import { useDeleteSpot } from '@/hooks/spots/use-delete-spot';
 import { useNow } from '@/hooks/use-now';
 import { Badge } from '../ui/badge';
 import { Column, Row } from '../ui/layout';
-import { Menu, type MenuItem } from '../ui/menu';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { rewardWording } from './reward-wording';
 import { SpotCover } from './spot-cover';
 import { SpotFacts } from './spot-facts';
+import { OwnSpotMenu } from './spot-menu';
 
 const THUMB = { width: 76, height: 76 };
 
@@ -26,20 +25,7 @@ function whyOffMap({ status, hiddenBy }: MySpot): string {
 /** One of the member's own spots, with where its reward stands. */
 export function MySpotRow({ spot }: { spot: MySpot }): ReactNode {
   const navigation = useNavigation();
-  const deleteSpot = useDeleteSpot();
   const reward = rewardWording(spot.reward, useNow());
-  const params = { spotId: spot.id };
-  const edit: MenuItem = {
-    title: 'Edit spot',
-    icon: 'create-outline',
-    onPress: () => navigation.navigate('EditSpot', params),
-  };
-  const remove: MenuItem = {
-    title: 'Delete spot',
-    icon: 'trash-outline',
-    destructive: true,
-    onPress: () => void deleteSpot(spot),
-  };
 
   const summary = (
     <Row grow gap={SPACE.gap}>
@@ -62,13 +48,13 @@ export function MySpotRow({ spot }: { spot: MySpot }): ReactNode {
   return (
     <Row gap={0}>
       {canOpen(spot) ? (
-        <Touchable style={styles.opener} onPress={() => navigation.navigate('Spot', params)}>
+        <Touchable style={styles.opener} onPress={() => navigation.navigate('Spot', { spotId: spot.id })}>
           {summary}
         </Touchable>
       ) : (
         summary
       )}
-      <Menu title={`Options for ${spot.name}`} items={canOpen(spot) ? [edit, remove] : [remove]} />
+      <OwnSpotMenu title={`Options for ${spot.name}`} spot={spot} editable={canOpen(spot)} />
     </Row>
   );
 }

@@ -14,6 +14,7 @@ export const FORM_NAMES: Record<Form, string> = {
   other: 'Other',
 };
 
+/** Widest first. */
 export const VISIBILITIES = ['public', 'friends', 'private'] as const;
 export type Visibility = (typeof VISIBILITIES)[number];
 export const VISIBILITY_NAMES: Record<Visibility, string> = {
@@ -26,6 +27,10 @@ export const AUDIENCES: Record<Visibility, string> = {
   friends: 'Only your friends and anyone you tag can see it.',
   private: 'Nobody but you can see it.',
 };
+
+export function isWider(visibility: Visibility, than: Visibility): boolean {
+  return VISIBILITIES.indexOf(visibility) < VISIBILITIES.indexOf(than);
+}
 
 export const NOTE_MAX = 200;
 export const MOST_TAGS = 10;

@@ -4,7 +4,7 @@ import { fix, id, line, paragraphs, requestId } from '../fields';
 import { uploadedPhoto } from '../photos/fields';
 import type { NoRewardReason, Reward } from '../rewards/rewards';
 import { STRAIN_NAME_MAX } from '../strains/strain';
-import { FORMS, MOST_TAGS, NOTE_MAX, VISIBILITIES } from './check-in';
+import { type CheckIn, FORMS, MOST_TAGS, NOTE_MAX, VISIBILITIES } from './check-in';
 
 export interface CheckInOutcome {
   checkInId: string;
@@ -27,15 +27,23 @@ export const checkInForm = z.object({
 
 export type CheckInForm = z.output<typeof checkInForm>;
 
+/** A check-in as its form shows it. */
+export function formOf({ strainName, form, note, visibility, taggedUserIds }: CheckIn): CheckInForm {
+  return { strainText: strainName ?? '', form, note: note ?? '', visibility, taggedUserIds };
+}
+
 export const checkInActions = {
   checkIn: action(
     'contributor',
     z.extend(checkInForm, { requestId, spotId: id, fix, photo: z.nullish(uploadedPhoto) }),
     ({ photo }) => ({ checkIns: 1, photos: photo ? 1 : 0 }),
   ).returns<CheckInOutcome>(),
+  /** Open to suspended members, who may narrow the visibility. */
+  editCheckIn: action('member', z.extend(checkInForm, { checkInId: id })).returns(),
   deleteCheckIn: action('member', z.object({ checkInId: id })).returns(),
 };
 
 export const checkInRefusals = {
   'unknown-strain': "That strain isn't in the catalogue. Type its name instead.",
+  'hidden-check-in': 'While this check-in is hidden, you can only narrow who sees it, or delete it.',
 };

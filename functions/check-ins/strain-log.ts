@@ -40,3 +40,12 @@ export async function unlogStrain(work: Work, { id, userId, strainKey }: CheckIn
   if (!entry || firstTriedAt === undefined || lastTriedAt === undefined) work.delete(ref);
   else work.set(ref, { ...entry, count: entry.count - 1, firstTriedAt, lastTriedAt });
 }
+
+/** Moves an edited check-in to its new strain. A new spelling of the same one renames the entry. */
+export async function relogStrain(work: Work, before: CheckIn, after: CheckIn): Promise<void> {
+  if (before.strainKey !== after.strainKey) {
+    await Promise.all([unlogStrain(work, before), logStrain(work, after)]);
+  } else if (after.strainKey && after.strainName && after.strainName !== before.strainName) {
+    work.update(work.db.strainLog(after.userId).doc(after.strainKey), { name: after.strainName });
+  }
+}

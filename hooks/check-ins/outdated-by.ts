@@ -4,5 +4,8 @@ import { MY_CHECK_INS_KEY } from './use-recent-strains';
 
 /** The reads that go stale when one of the member's check-ins is posted, edited or deleted. */
 export function outdatedBy({ spotId }: { spotId: string }): QueryKey[] {
-  return [MY_CHECK_INS_KEY, actionKey('getSpot', { spotId })];
+  const ofSpot = (['getSpot', 'listPhotos', 'hasVisited'] as const).map((name) =>
+    actionKey(name, { spotId }),
+  );
+  return [MY_CHECK_INS_KEY, actionKey('listMyPhotos'), ...ofSpot];
 }

@@ -1,20 +1,26 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { ActionInput } from '@/domain/actions';
-import type { CheckInOutcome } from '@/domain/check-ins/contract';
-import { requireOnline } from '@/services/reach';
-import { actionKey, useCaller, useOutdate } from '../data/use-action';
-import { useFreshFix } from '../location/use-position';
-import { MY_CHECK_INS_KEY } from './use-recent-strains';
+import type { CheckInForm, CheckInOutcome } from '@/domain/check-ins/contract';
+import { useCaller, useOutdate } from '../data/use-action';
+import { outdatedBy } from './outdated-by';
+import type { PostDraft } from './use-post-draft';
 
-export function useCheckIn(): UseMutationResult<CheckInOutcome, Error, Omit<ActionInput<'checkIn'>, 'fix'>> {
+/** `onPosted` is called even if the screen has been left by then. */
+export function useCheckIn(
+  spotId: string,
+  draft: PostDraft,
+  onPosted: (outcome: CheckInOutcome) => void,
+): UseMutationResult<CheckInOutcome, Error, CheckInForm> {
   const call = useCaller();
-  const freshFix = useFreshFix();
   const outdate = useOutdate();
   return useMutation({
-    async mutationFn(input) {
-      requireOnline();
-      return call('checkIn', { ...input, fix: await freshFix() });
+    async mutationFn(details) {
+      const { photos, ...proof } = await draft.gather();
+      return call('checkIn', { ...details, ...proof, spotId, photo: photos[0] });
     },
-    onSuccess: (_outcome, { spotId }) => outdate(MY_CHECK_INS_KEY, actionKey('getSpot', { spotId })),
+    onSuccess(outcome) {
+      draft.finish();
+      outdate(...outdatedBy({ spotId }));
+      onPosted(outcome);
+    },
   });
 }

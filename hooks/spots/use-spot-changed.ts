@@ -10,7 +10,7 @@ export function useSpotChanged(): (spotId: string) => void {
   const outdate = useOutdate();
   return useCallback(
     (spotId) => {
-      outdate(actionKey('getSpot', { spotId }), actionKey('mySpots'));
+      outdate(actionKey('getSpot', { spotId }), actionKey('mySpots'), actionKey('listMyPhotos'));
       for (const delay of TILE_DELAYS) setTimeout(() => outdate([MAP_TILES]), delay);
     },
     [outdate],
