@@ -1,18 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { buffer } from '@turf/buffer';
+import { planImport, runImport } from '@/functions/zones/import-zones';
+import { outlineSites } from '@/scripts/zones/outline-sites';
 import { readSampleLayer } from './sample-folder';
-import { MODERATOR_ID, type Stage } from './stage';
+import type { Stage } from './stage';
+
+const IMPORT = { name: 'Protected sites', bufferM: 100 };
 
 export async function seedZones(stage: Stage): Promise<void> {
-  for (const site of (await readSampleLayer('protected-sites')).features) {
-    const geometry = buffer(site, 100, { units: 'meters' })?.geometry;
-    if (geometry?.type !== 'Polygon') continue;
-    await stage.act(MODERATOR_ID, 'saveZone', {
-      requestId: randomUUID(),
-      name: String(site.properties?.name ?? 'Protected site').slice(0, 80),
-      source: 'community',
-      active: true,
-      polygon: { type: 'Polygon', coordinates: geometry.coordinates as [number, number][][] },
-    });
-  }
+  const [server, { features }] = await Promise.all([stage.server(), readSampleLayer('protected-sites')]);
+  const { zones } = outlineSites(features, IMPORT.bufferM);
+  await runImport(server, await planImport(server, IMPORT, zones));
 }

@@ -1,13 +1,13 @@
 import { decode, encode } from '@googlemaps/polyline-codec';
 import { type Bounds, overlaps } from '../geo/bounds';
 import { cellsCovering, finestLength } from '../geo/cells';
-import { boundsOf, type ZoneShape } from './zone';
+import { boundsOf, DECIMALS, type ZoneShape } from './zone';
 
 /** `zoneCells/{geohash}`: the active zones that are filed under one cell. */
 export interface ZoneCell {
   /** See `packZones`. */
   zones: string;
-  /** The cell grew too large, so its zones are in the cells one character longer. */
+  /** The cell grew too large, so all but its widest zones are in the cells one character longer. */
   split: boolean;
 }
 
@@ -16,22 +16,20 @@ type PackedZone = [id: string, name: string, ...rings: string[]];
 /** The geohash lengths at which zones are filed: small ones at 5, large ones shorter. */
 const FILING_LENGTHS = [3, 4, 5] as const;
 const MOST_CELLS_A_ZONE = 4;
-/** Six decimals are about 0.1 m. */
-const PRECISION = 6;
 
 export function packZones(zones: ZoneShape[]): string {
   return JSON.stringify(
     zones.map(({ id, name, polygon }): PackedZone => [
       id,
       name,
-      ...polygon.coordinates.map((ring) => encode(ring, PRECISION)),
+      ...polygon.coordinates.map((ring) => encode(ring, DECIMALS)),
     ]),
   );
 }
 
 export function unpackZones(packed: string): ZoneShape[] {
   return (JSON.parse(packed) as PackedZone[]).map(([id, name, ...rings]) => {
-    const polygon = { type: 'Polygon' as const, coordinates: rings.map((ring) => decode(ring, PRECISION)) };
+    const polygon = { type: 'Polygon' as const, coordinates: rings.map((ring) => decode(ring, DECIMALS)) };
     return { id, name, polygon, bounds: boundsOf(polygon) };
   });
 }

@@ -1,26 +1,46 @@
 import * as z from 'zod/mini';
 import { action } from '../action';
 import { id, line, point, requestId } from '../fields';
-import { ZONE_NAME_MAX, ZONE_SOURCES } from './zone';
+import { bookmark, type Bookmark } from '../moderation/contract';
+import type { Page } from '../page';
+import { MOST_CORNERS, outlineRefusals } from './outline';
+import { type SpotEffect, type Zone, ZONE_NAME_MAX, ZONE_SOURCES, type ZoneImport } from './zone';
 
-const ring = z.array(z.tuple([point.shape.lng, point.shape.lat])).check(z.minLength(4), z.maxLength(2000));
+export type ImportSummary = ZoneImport & { zoneCount: number };
+
+const ring = z.array(z.tuple([point.shape.lng, point.shape.lat])).check(z.maxLength(MOST_CORNERS + 1));
 const polygon = z.object({
   type: z.literal('Polygon'),
-  coordinates: z.array(ring).check(z.minLength(1), z.maxLength(50)),
+  coordinates: z.array(ring).check(z.minLength(1), z.maxLength(MOST_CORNERS / 3)),
 });
 
+export const zoneForm = z.object({
+  name: line(1, ZONE_NAME_MAX),
+  source: z.enum(ZONE_SOURCES),
+  active: z.boolean(),
+});
+export type ZoneForm = z.output<typeof zoneForm>;
+
+const drawn = { zoneId: z.nullish(id), polygon };
+
 export const zoneActions = {
-  saveZone: action(
+  listZones: action(
     'moderator',
-    z.object({
-      requestId,
-      zoneId: z.nullish(id),
-      name: line(1, ZONE_NAME_MAX),
-      polygon,
-      source: z.enum(ZONE_SOURCES),
-      active: z.boolean(),
-    }),
-  ).returns<{ zoneId: string }>(),
+    z.object({ search: z.nullish(line(0, ZONE_NAME_MAX)), cursor: z.nullish(bookmark) }),
+  ).returns<Page<Zone, Bookmark>>(),
+  getZone: action('moderator', z.object({ zoneId: id })).returns<Zone>(),
+  previewZone: action('moderator', z.object({ ...drawn, active: z.boolean() })).returns<SpotEffect>(),
+  saveZone: action('moderator', z.extend(zoneForm, { ...drawn, requestId })).returns<
+    SpotEffect & { zoneId: string }
+  >(),
+  listZoneImports: action('moderator', z.object({})).returns<ImportSummary[]>(),
+  switchZoneImport: action(
+    'moderator',
+    z.object({ importId: id, active: z.boolean() }),
+  ).returns<SpotEffect>(),
 };
 
-export const zoneRefusals = {};
+export const zoneRefusals = {
+  ...outlineRefusals,
+  'zones-too-dense': 'Too many detailed zones overlap here. Lift or simplify some first.',
+};

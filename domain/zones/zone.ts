@@ -5,7 +5,12 @@ import type { Point } from '../geo/point';
 import type { Millis } from '../time';
 
 export const ZONE_SOURCES = ['moderator', 'community'] as const;
+export type ZoneSource = (typeof ZONE_SOURCES)[number];
+export const SOURCE_NAMES: Record<ZoneSource, string> = { moderator: 'Moderator', community: 'Community' };
+
 export const ZONE_NAME_MAX = 80;
+/** Corners are stored to six decimals, which is about 0.1 m. */
+export const DECIMALS = 6;
 
 /** `restrictedZones/{id}`. */
 export interface RestrictedZone {
@@ -14,9 +19,32 @@ export interface RestrictedZone {
   /** A GeoJSON Polygon as JSON, since Firestore refuses nested arrays. */
   polygon: string;
   bounds: Bounds;
-  source: (typeof ZONE_SOURCES)[number];
+  source: ZoneSource;
   active: boolean;
+  /** The import that keeps it up to date. Null once a moderator has saved it. */
+  importId: string | null;
+  /** Of its centre, so that neighbours can be worked on together. */
+  geohash: string;
+  /** See `searchKeys`. */
+  searchKeys: string[];
   updatedAt: Millis;
+}
+
+/** `zoneImports/{id}`: the zones that came from one file. */
+export interface ZoneImport {
+  id: string;
+  name: string;
+  bufferM: number;
+  active: boolean;
+  /** Some of its zones have yet to follow `active`. */
+  switching: boolean;
+  importedAt: Millis;
+}
+
+/** What a change of zones does to the spots under them. */
+export interface SpotEffect {
+  hidden: number;
+  restored: number;
 }
 
 /** What is needed of an active zone to draw it and to test a point against it. */
@@ -27,6 +55,9 @@ export interface ZoneShape {
   bounds: Bounds;
 }
 
+/** A zone as moderators and the importer handle it. */
+export type Zone = ZoneShape & Pick<RestrictedZone, 'source' | 'active' | 'importId'>;
+
 export function boundsOf({ coordinates: [outline = []] }: Polygon): Bounds {
   const lngs = outline.map(([lng = 0]) => lng);
   const lats = outline.map(([, lat = 0]) => lat);
@@ -36,6 +67,10 @@ export function boundsOf({ coordinates: [outline = []] }: Polygon): Bounds {
     north: Math.max(...lats),
     east: Math.max(...lngs),
   };
+}
+
+export function centreOf({ south, west, north, east }: Bounds): Point {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 
 export function zoneAt(zones: ZoneShape[], point: Point): ZoneShape | undefined {

@@ -1,4 +1,15 @@
 import type { Area } from '../core/area';
-import { saveZone } from './save-zone';
+import { finishSwitches, listZoneImports, switchZoneImport } from './imports';
+import { getZone, listZones } from './list-zones';
+import { previewZone, saveZone } from './save-zone';
+import { finishSpotChecks } from './spot-checks';
 
-export const zones: Area = { actions: { saveZone } };
+export const zones: Area = {
+  actions: { listZones, getZone, previewZone, saveZone, listZoneImports, switchZoneImport },
+  sweeps: {
+    async frequent(server) {
+      await finishSpotChecks(server);
+      await finishSwitches(server);
+    },
+  },
+};
