@@ -1,8 +1,7 @@
 import { create } from 'zustand';
+import type { Target } from '@/domain/moderation/report';
 
-export interface Reportable {
-  targetType: 'spot' | 'photo' | 'checkIn' | 'user';
-  targetId: string;
+export interface Reportable extends Target {
   /** Whom to offer to block afterwards, where the reporter can see who it is. */
   authorId?: string;
 }
@@ -11,4 +10,8 @@ export const useReportSheet = create<{ target: Reportable | null }>(() => ({ tar
 
 export function openReport(target: Reportable): void {
   useReportSheet.setState({ target });
+}
+
+export function closeReport(): void {
+  useReportSheet.setState({ target: null });
 }
