@@ -1,17 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
+import { AvatarPicker } from '@/components/photos/avatar-picker';
 import { Button } from '@/components/ui/button';
 import { Failure } from '@/components/ui/notice';
 import { Headline, Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { FormField } from '@/components/ui/text-field';
 import { BirthDateField } from '@/components/welcome/birth-date-field';
+import { useAdapters } from '@/contexts/adapters';
+import { isAdult } from '@/domain/accounts/age';
 import { HANDLE_LENGTH, profileForm } from '@/domain/accounts/fields';
 import { Refusal } from '@/domain/refusal';
-import { useAgeGate } from '@/hooks/accounts/use-age-gate';
+import { useAgeGate, utcOffsetAt } from '@/hooks/accounts/use-age-gate';
 import { useCreateProfile, useHandleIsFree } from '@/hooks/accounts/use-profile-setup';
 import { useSignOut } from '@/hooks/accounts/use-sign-in';
+import { useUploads } from '@/hooks/photos/use-uploads';
 
 export function ProfileSetupScreen(): ReactNode {
   // After a restart the age gate's answer is gone, so this screen asks again.
@@ -22,14 +26,32 @@ export function ProfileSetupScreen(): ReactNode {
     mode: 'onTouched',
   });
   const handleIsFree = useHandleIsFree(useWatch({ control, name: 'handle' }));
+  const displayName = useWatch({ control, name: 'displayName' });
   const create = useCreateProfile();
   const signOut = useSignOut();
+  const { connection, clock } = useAdapters();
+  const [userId] = useState(connection.auth.currentUser?.uid ?? '');
+  const uploads = useUploads(userId);
+  const [avatarUrl, setAvatarUrl] = useState<string | null>(null);
+  const [uploading, setUploading] = useState(false);
+
+  /** Someone who leaves here has no account whose erasure would remove their picture later. */
+  async function dropAvatar(): Promise<void> {
+    setAvatarUrl(null);
+    if (avatarUrl) await uploads.remove([avatarUrl]);
+  }
+
+  const submit = handleSubmit(async (profile) => {
+    const adult = isAdult(profile.birthDate, clock.now(), utcOffsetAt(clock.now()));
+    if (!adult) await dropAvatar();
+    create.mutate({ ...profile, avatarUrl: adult ? avatarUrl : null });
+  });
 
   return (
     <Screen
       header={
         <Headline eyebrow="Last step" title="Your profile">
-          <Button small kind="quiet" title="Sign out" onPress={signOut} />
+          <Button small kind="quiet" title="Sign out" onPress={() => void dropAvatar().finally(signOut)} />
         </Headline>
       }
       footer={
@@ -38,12 +60,20 @@ export function ProfileSetupScreen(): ReactNode {
           <Button
             title="Open the map"
             busy={create.isPending || create.isSuccess}
-            onPress={handleSubmit((profile) => create.mutate(profile))}
+            disabled={uploading}
+            onPress={submit}
           />
         </>
       }
     >
       <Text color="muted">{'Other members see your handle and name. Neither has to be your real one.'}</Text>
+      <AvatarPicker
+        userId={userId}
+        displayName={displayName}
+        value={avatarUrl}
+        onChange={setAvatarUrl}
+        onBusyChange={setUploading}
+      />
       <FormField
         control={control}
         name="handle"

@@ -50,7 +50,7 @@ function Face({ uri, displayName }: { uri?: string | null; displayName: string }
 export function AvatarPicker({ userId, displayName, value, onChange, onBusyChange }: Props): ReactNode {
   const { media } = useAdapters();
   const mediaUri = useMediaUri();
-  const { stage, pick, cancel } = useAvatarUpload(userId, onChange);
+  const { stage, pick, cancel } = useAvatarUpload(userId, value, onChange);
   const busy = stage.is === 'busy';
   const tellBusy = useEffectEvent(onBusyChange);
   useEffect(() => {

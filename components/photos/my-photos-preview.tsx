@@ -18,7 +18,7 @@ const SIDE = 112;
 export function MyPhotosPreview(): ReactNode {
   const navigation = useNavigation();
   const mine = useMyPhotos(PLACES.length);
-  const view = useViewerOver(mine.data, mine.loadMore);
+  const view = useViewerOver(mine);
   const seeAll = (
     <Button
       small

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { DURATION } from '@/constants/tokens';
 import type { Picture } from '@/domain/photos/photo';
 import type { Size } from '@/domain/photos/sizes';
+import { isWholeThumbhash } from '@/domain/photos/thumbhash';
 import { useIsOnline } from '@/hooks/data/loaded';
 import { retryBrokenPhotos, usePhotoSource } from '@/hooks/photos/use-photo-source';
 import { MediaPill } from './media-pill';
@@ -43,7 +44,7 @@ export function PhotoImage({ picture, box, style = box, zoomable }: Props): Reac
       <Image
         source={uri}
         onError={onError}
-        placeholder={{ thumbhash: picture.thumbhash }}
+        placeholder={isWholeThumbhash(picture.thumbhash) ? { thumbhash: picture.thumbhash } : null}
         placeholderContentFit="cover"
         recyclingKey={picture.id}
         cachePolicy="memory-disk"

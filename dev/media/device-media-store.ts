@@ -1,6 +1,8 @@
 import type { MediaStore } from '@/domain/photos/media-store';
-import { PORTS } from '../client/address';
-import { mediaPrefix } from '../ports';
-import { httpMediaStore } from './http-media-store';
+import { folderMediaStore } from './folder-media-store';
+import { fromThisDevice } from './from-this-device';
 
-export const deviceMediaStore: MediaStore = httpMediaStore(mediaPrefix(PORTS));
+export const deviceMediaStore: MediaStore = {
+  ...folderMediaStore,
+  uriFor: (url) => fromThisDevice(folderMediaStore.uriFor(url)),
+};

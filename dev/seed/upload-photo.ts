@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { PHOTO_EDGES, type UploadedPhoto } from '@/domain/photos/fields';
 import { type MediaFile, mediaPath } from '@/domain/photos/media-store';
+import { contained } from '@/domain/photos/sizes';
 import { httpMediaStore } from '../media/http-media-store';
 import { mediaPrefix } from '../ports';
 import { PORTS } from '../server/environment';
@@ -23,8 +24,8 @@ export async function asJpeg(source: string | Buffer, edge: number): Promise<Med
   };
 }
 
-async function thumbhashOf(file: string): Promise<string> {
-  const { data, info } = await sharp(file)
+async function thumbhashOf(source: string | Buffer): Promise<string> {
+  const { data, info } = await sharp(source)
     .resize(64, 64, { fit: 'inside' })
     .ensureAlpha()
     .raw()
@@ -38,17 +39,26 @@ export async function uploadFile(userId: string, file: MediaFile): Promise<strin
   ).url;
 }
 
-/** Does for a file on disk what the app does for a picked photo. */
-export async function uploadPhoto(userId: string, file: string): Promise<UploadedPhoto> {
-  const preparing =
-    prepared.get(file) ??
-    Promise.all([
-      asJpeg(file, PHOTO_EDGES.url),
-      asJpeg(file, PHOTO_EDGES.mediumUrl),
-      asJpeg(file, PHOTO_EDGES.thumbUrl),
-      thumbhashOf(file),
-    ]);
-  prepared.set(file, preparing);
+async function croppedTo(shape: number, file: string): Promise<Buffer> {
+  const size = contained({ width: shape, height: 1 }, await sharp(file).metadata());
+  return sharp(file).resize(size).jpeg({ quality: 92 }).toBuffer();
+}
+
+async function prepare(file: string, shape?: number): Promise<Prepared> {
+  const source = shape ? await croppedTo(shape, file) : file;
+  return Promise.all([
+    asJpeg(source, PHOTO_EDGES.url),
+    asJpeg(source, PHOTO_EDGES.mediumUrl),
+    asJpeg(source, PHOTO_EDGES.thumbUrl),
+    thumbhashOf(source),
+  ]);
+}
+
+/** Does for a file on disk what the app does for a picked photo. `shape` crops it to a width over height. */
+export async function uploadPhoto(userId: string, file: string, shape?: number): Promise<UploadedPhoto> {
+  const key = [file, shape].join();
+  const preparing = prepared.get(key) ?? prepare(file, shape);
+  prepared.set(key, preparing);
   const [full, medium, thumb, thumbhash] = await preparing;
   const [url, mediumUrl, thumbUrl] = await Promise.all([
     uploadFile(userId, full),

@@ -12,8 +12,10 @@ import {
   signUp,
   watchSignIn,
 } from '@/services/auth';
+import { Uploads } from '@/services/photo-uploads';
 import { handDeviceTo, lastHolder } from '@/storage/member-storage';
 import { showFailure, showToast } from '../feedback/toast';
+import { discardPhotoDrafts, forgetPhotos } from '../photos/open-trays';
 import { useAgeGate } from './use-age-gate';
 
 type Entry = { by: 'signIn' | 'signUp'; credentials: Credentials } | { by: 'apple' };
@@ -28,7 +30,10 @@ export function useSignedInId(): string | null | undefined {
     () =>
       watchSignIn(connection, (id) => {
         handDeviceTo(id).catch(showFailure);
-        if (id === null) useAgeGate.setState({ birthDate: null });
+        if (id === null) {
+          useAgeGate.setState({ birthDate: null });
+          forgetPhotos().catch(showFailure);
+        }
         setUserId(id);
       }),
     [connection],
@@ -72,6 +77,11 @@ export function useResetPassword(): UseMutationResult<void, Error, string> {
 }
 
 export function useSignOut(): () => void {
-  const { connection } = useAdapters();
-  return () => void signOut(connection).catch(showFailure);
+  const { connection, media } = useAdapters();
+  return () => {
+    const userId = connection.auth.currentUser?.uid;
+    Promise.allSettled([userId && discardPhotoDrafts(new Uploads(userId, media, connection))])
+      .then(() => signOut(connection))
+      .catch(showFailure);
+  };
 }

@@ -92,6 +92,10 @@ export class Tray {
       this.patch(id, { status: sent.status === 'fulfilled' ? 'uploaded' : 'failed' });
   }
 
+  retryFailed(): void {
+    for (const { id, status } of this.photos) if (status === 'failed') void this.upload(id);
+  }
+
   /** Also cancels its upload. */
   async remove(id: string): Promise<void> {
     const photo = this.find(id);

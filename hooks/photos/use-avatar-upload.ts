@@ -20,22 +20,34 @@ interface AvatarUpload {
 
 const IDLE: Stage = { is: 'idle' };
 
-/** Picks, crops and uploads an avatar. Uploads that the profile did not end up with are removed afterwards. */
-export function useAvatarUpload(userId: string, onUploaded: (url: string) => void): AvatarUpload {
+/** Picks, crops and uploads an avatar. `value` is the one that the form holds. */
+export function useAvatarUpload(
+  userId: string,
+  value: string | null | undefined,
+  onUploaded: (url: string) => void,
+): AvatarUpload {
   const uploads = useUploads(userId);
   const [folder] = useState(randomUUID);
   const [stage, setStage] = useState<Stage>(IDLE);
   const sending = useRef<AbortController>(null);
-  const sent = useRef<string[]>([]);
+  const [sentUrl, setSentUrl] = useState<string>();
 
-  useEffect(() => {
-    const leave = (): void => {
+  useEffect(
+    () => () => {
       sending.current?.abort();
-      const removals = sent.current.splice(0).map((url) => uploads.removeUnlessPosted([url]));
-      Promise.all([deleteDraftFolder(folder), ...removals]).catch(showFailure);
-    };
-    return leave;
-  }, [uploads, folder]);
+      deleteDraftFolder(folder).catch(showFailure);
+    },
+    [folder],
+  );
+
+  // Once it is replaced or the form is left, the server removes the upload unless the profile was saved with it.
+  const chosenUpload = sentUrl === value ? sentUrl : undefined;
+  useEffect(
+    () => () => {
+      if (chosenUpload) uploads.removeUnlessPosted([chosenUpload]).catch(showFailure);
+    },
+    [uploads, chosenUpload],
+  );
 
   async function send(file: DraftFile, name: string, cancelled: AbortSignal): Promise<void> {
     if (cancelled.aborted) return;
@@ -44,7 +56,7 @@ export function useAvatarUpload(userId: string, onUploaded: (url: string) => voi
       const onProgress = (progress: number): void => setStage({ is: 'busy', progress, previewUri });
       onProgress(0);
       const url = await uploads.send(file, onProgress, cancelled);
-      sent.current.push(url);
+      setSentUrl(url);
       onUploaded(url);
       setStage(IDLE);
     } catch {

@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useMember } from '@/contexts/member';
 import type { UploadedPhoto } from '@/domain/photos/fields';
+import { useIsOnline } from '../data/loaded';
 import { showFailure } from '../feedback/toast';
 import { trayFor } from './open-trays';
 import type { Tray } from './tray';
@@ -28,6 +29,11 @@ export function usePhotoTray(draftKey: string, most: number): PhotoTrayHandle {
   const tray = useMemo(() => trayFor(uploads, draftKey, most), [uploads, draftKey, most]);
   const count = useStore(tray.store, ({ photos }) => photos.length);
   const busy = useStore(tray.store, ({ photos }) => photos.some(isUnderWay));
+  const online = useIsOnline();
+  useEffect(() => {
+    if (online) tray.retryFailed();
+  }, [tray, online]);
+
   return {
     count,
     most,

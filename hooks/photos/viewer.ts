@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useId } from 'react';
 import { create } from 'zustand';
 import type { CreditedPhoto, MyPhoto, Picture } from '@/domain/photos/photo';
+import type { Paged } from '../data/use-paged';
 
 /** The viewer shows as much of a photo as its source knows. */
 export type ViewedPhoto = Picture & Partial<CreditedPhoto & MyPhoto>;
@@ -12,16 +13,17 @@ interface Viewer {
   deletedIds: string[];
   /** The list that hands over further pages. */
   sourceId: string | null;
+  hasMore: boolean;
 }
 
-const CLOSED: Viewer = { photos: [], currentId: null, deletedIds: [], sourceId: null };
+const CLOSED: Viewer = { photos: [], currentId: null, deletedIds: [], sourceId: null, hasMore: false };
 /** The next page is asked for this many photos before the end. */
 const LOOK_AHEAD = 4;
 
 export const useViewer = create<Viewer>(() => CLOSED);
 
-export function openPhotos(photos: ViewedPhoto[], currentId: string, sourceId: string | null = null): void {
-  useViewer.setState({ ...CLOSED, photos, currentId, sourceId });
+export function openPhotos(photos: ViewedPhoto[], currentId: string): void {
+  useViewer.setState({ ...CLOSED, photos, currentId });
 }
 
 export function openPhoto(picture: ViewedPhoto): void {
@@ -30,6 +32,10 @@ export function openPhoto(picture: ViewedPhoto): void {
 
 export function closeViewer(): void {
   useViewer.setState(CLOSED);
+}
+
+export function turnViewerTo(index: number): void {
+  useViewer.setState(({ photos, currentId }) => ({ currentId: photos[index]?.id ?? currentId }));
 }
 
 export function amendViewed(id: string, changes: Partial<ViewedPhoto>): void {
@@ -52,10 +58,11 @@ export function dropViewed(id: string): void {
 }
 
 /** Returns a function that opens the viewer on one photo of a paged list, which grows as it is swiped through. */
-export function useViewerOver(
-  photos: ViewedPhoto[] | undefined,
-  loadMore: () => void,
-): (photoId: string) => void {
+export function useViewerOver({
+  data: photos,
+  hasMore,
+  loadMore,
+}: Paged<ViewedPhoto>): (photoId: string) => void {
   const id = useId();
   const nearEnd = useViewer(
     (viewer) =>
@@ -74,8 +81,9 @@ export function useViewerOver(
     if (viewer.sourceId !== id || viewer.photos.length === 0) return;
     const known = new Set([...viewer.photos.map((photo) => photo.id), ...viewer.deletedIds]);
     const further = photos?.filter((photo) => !known.has(photo.id)) ?? [];
-    if (further.length > 0) useViewer.setState({ photos: [...viewer.photos, ...further] });
-  }, [id, photos]);
+    useViewer.setState({ photos: [...viewer.photos, ...further], hasMore });
+  }, [id, photos, hasMore]);
 
-  return (photoId) => openPhotos(photos ?? [], photoId, id);
+  return (currentId) =>
+    useViewer.setState({ ...CLOSED, photos: photos ?? [], currentId, sourceId: id, hasMore });
 }

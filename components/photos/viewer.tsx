@@ -1,0 +1,99 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS, tint } from '@/constants/theme';
+import { DURATION, SPACE } from '@/constants/tokens';
+import { useMember } from '@/contexts/member';
+import { AlwaysDark } from '@/contexts/theme';
+import { retryBrokenPhotos } from '@/hooks/photos/use-photo-source';
+import { closeViewer, dropViewed, useViewer, type ViewedPhoto } from '@/hooks/photos/viewer';
+import { IconButton } from '../ui/icon-button';
+import { Row } from '../ui/layout';
+import { ViewerCounter } from './viewer-counter';
+import { ViewerDetails } from './viewer-details';
+import { ViewerMenu } from './viewer-menu';
+import { ViewerPages } from './viewer-pages';
+
+/** How far the photo is dragged down, in points, by the time each has faded away. */
+const FADE = { ground: 500, controls: 80 };
+
+function OpenViewer({ photos, photo }: { photos: ViewedPhoto[]; photo: ViewedPhoto }): ReactNode {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const index = photos.indexOf(photo);
+  const [bare, setBare] = useState(false);
+  const shown = useSharedValue(0);
+  const pull = useSharedValue(0);
+  const entrance = useAnimatedStyle(() => ({ opacity: shown.get() }));
+  const ground = useAnimatedStyle(() => ({ opacity: Math.max(0, 1 - pull.get() / FADE.ground) }));
+  const controls = useAnimatedStyle(() => ({ opacity: Math.max(0, 1 - pull.get() / FADE.controls) }));
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    shown.set(withTiming(1, { duration: DURATION.imageFade }));
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeViewer();
+      return true;
+    });
+    return () => back.remove();
+  }, [shown]);
+
+  // The gestures lie over the photo, so a broken one's retry has to come through here.
+  const onTap = useCallback(() => {
+    retryBrokenPhotos();
+    setBare((was) => !was);
+  }, []);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label="Photo viewer"
+      onAccessibilityEscape={closeViewer}
+      style={[StyleSheet.absoluteFill, entrance]}
+    >
+      <StatusBar style="light" />
+      <Animated.View style={[StyleSheet.absoluteFill, styles.ground, ground]} />
+      <ViewerPages photos={photos} index={index} frame={frame} pull={pull} onTap={onTap} />
+      <Animated.View style={[StyleSheet.absoluteFill, styles.controls, controls, bare && styles.hidden]}>
+        <Row style={[styles.top, { marginTop: insets.top + SPACE.gap }]}>
+          <IconButton kind="onMedia" icon="close" label="Close the photo" onPress={closeViewer} />
+          {photos.length > 1 && <ViewerCounter index={index} count={photos.length} />}
+          <ViewerMenu photo={photo} />
+        </Row>
+        <View style={[styles.details, { paddingBottom: Math.max(insets.bottom, SPACE.gutter) }]}>
+          <AlwaysDark>
+            <ViewerDetails photo={photo} />
+          </AlwaysDark>
+        </View>
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+/** Lies over every screen, and under sheets, dialogs and toasts. */
+export function Viewer(): ReactNode {
+  const { photos, currentId } = useViewer();
+  const { hiddenIds } = useMember().circle;
+  const photo = photos.find(({ id }) => id === currentId);
+
+  useEffect(() => {
+    for (const { id, uploaderId } of photos) if (hiddenIds.includes(uploaderId)) dropViewed(id);
+  }, [photos, hiddenIds]);
+
+  return photo ? <OpenViewer photos={photos} photo={photo} /> : null;
+}
+
+const styles = StyleSheet.create({
+  ground: { backgroundColor: COLORS.dark.background },
+  controls: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+  top: { justifyContent: 'space-between', marginHorizontal: SPACE.gap, pointerEvents: 'box-none' },
+  details: {
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.card,
+    backgroundColor: tint(COLORS.dark.background, 0.82),
+  },
+});
