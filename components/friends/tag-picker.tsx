@@ -17,11 +17,11 @@ interface Props {
 }
 
 export function TagPicker({ value, onChange }: Props): ReactNode {
-  const { friendIds } = useMember().circle;
+  const { friendIds, hiddenIds } = useMember().circle;
   const [open, setOpen] = useState(false);
-  const chosenIds = (value ?? []).filter((id) => friendIds.includes(id));
+  const chosenIds = (value ?? []).filter((id) => !hiddenIds.includes(id));
   const chosen = useProfiles(chosenIds);
-  const alone = friendIds.length === 0;
+  const alone = friendIds.length === 0 && chosenIds.length === 0;
 
   const toggle = (userId: string): void =>
     onChange(chosenIds.includes(userId) ? chosenIds.filter((id) => id !== userId) : [...chosenIds, userId]);

@@ -26,7 +26,17 @@ export function inboxWatcher(connection: Connection, tray: Tray): Omit<PushGatew
         tray.raise(pushed).catch(console.warn);
         listeners.forEach((listener) => listener(pushed, false));
       }
-      return watchUnread(connection, userId, MOST_WATCHED)((unread) => unread.forEach(receive), console.warn);
+      const watch = watchUnread(connection, userId, MOST_WATCHED);
+      return new Promise((resolve) => {
+        const stop = watch(
+          (unread) => {
+            unread.forEach(receive);
+            resolve(stop);
+          },
+          // Firestore goes on trying by itself after a time-out.
+          () => resolve(stop),
+        );
+      });
     },
     onReceive(listener) {
       listeners.add(listener);

@@ -13,7 +13,7 @@ import {
 import { Refusal } from '@/domain/refusal';
 import type { Call } from '../core/area';
 import type { Work } from '../core/work';
-import { notify, withdrawNotice, withdrawNoticesFrom } from '../notifications/notify';
+import { markNoticeRead, notify, withdrawNotice, withdrawNoticesFrom } from '../notifications/notify';
 import { friendshipsIn } from './friendships';
 
 /** One direction of a pair, before and after a move. */
@@ -52,9 +52,10 @@ async function saveCircle(work: Work, { requesterId, addresseeId }: Side, pair: 
 async function saveNotices(work: Work, side: Side, pair: Pair): Promise<void> {
   const { requesterId, addresseeId, stored, stance } = side;
   if (eitherIs('blocked', pair)) return withdrawNoticesFrom(work, addresseeId, requesterId);
-  if (stance === stored || stance?.status === 'accepted') return;
+  if (stance === stored) return;
   const notice = { userId: addresseeId, type: 'friendRequest', refId: requesterId } as const;
   if (stance?.status === 'pending') await notify(work, { ...notice, actorId: requesterId });
+  else if (stance?.status === 'accepted') await markNoticeRead(work, notice);
   else withdrawNotice(work, notice);
 }
 

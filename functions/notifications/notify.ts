@@ -35,6 +35,11 @@ export async function notify(work: Work, notice: Notice): Promise<void> {
   });
 }
 
+export async function markNoticeRead(work: Work, notice: Notice): Promise<void> {
+  const ref = refOf(work, notice);
+  if (await work.read(ref)) work.update(ref, { read: true });
+}
+
 export function withdrawNotice(work: Work, notice: Notice): void {
   work.delete(refOf(work, notice));
 }
