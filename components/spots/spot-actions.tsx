@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { tint } from '@/constants/theme';
-import { RADIUS, SPACE } from '@/constants/tokens';
+import { RADIUS } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import type { SpotDetail } from '@/domain/spots/contract';
 import { Icon, type IconName } from '../ui/icon';

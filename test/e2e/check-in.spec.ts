@@ -2,6 +2,7 @@ import { offsetBy } from '@/domain/geo/point';
 import { HOUR } from '@/domain/time';
 import { find } from '@/functions/core/reads';
 import { button, expect, standAt, test } from '../support/journey';
+import { expectUploaded, pickPhotos, picture } from '../support/photos';
 
 const REWARD = 'Checked in: +10 Buds, +20 XP';
 
@@ -79,4 +80,41 @@ test('leaving the composer asks before typed text is lost', async ({ open, world
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+});
+
+test('a draft with a photo outlasts a restart, and an edit takes the check-in and its photo off the spot', async ({
+  open,
+  world,
+}) => {
+  const [member, spot] = await Promise.all([world.member(), world.spot()]);
+  const checkIns = () => find(world.db.checkIns.where('userId', '==', member.id));
+  const page = await open({ as: member, at: spot, path: `/spot/${spot.id}/check-in` });
+  await page.getByRole('radio', { name: 'Public' }).click();
+  await page.getByLabel('Note').fill('Golden hour');
+  await pickPhotos(page, [await picture()]);
+  await expectUploaded(page, 1);
+
+  await page.goto(`/spot/${spot.id}`);
+  await button(page, 'Check in').click();
+  await expect(page.getByLabel('Note')).toHaveValue('Golden hour');
+  expect(await checkIns()).toEqual([]);
+  await button(page, 'Post check-in').click();
+  await expect(page.getByRole('article')).toContainText('Golden hour');
+  await expect(page.getByText('1 / 2')).toBeVisible();
+
+  await button(page, 'Check-in options').click();
+  await button(page, 'Edit check-in').click();
+  await expect(page.getByText("Who's with you")).toBeVisible();
+  await page.getByRole('radio', { name: 'Only me' }).click();
+  await expect(page.getByText("Who's with you")).toBeHidden();
+  await button(page, 'Save changes').click();
+  await expect(page.getByText('No public check-ins yet')).toBeVisible();
+  await expect(page.getByText('1 / 2')).toBeHidden();
+  expect(await checkIns()).toMatchObject([
+    { visibility: 'private', note: 'Golden hour', photo: { width: 1200 } },
+  ]);
+
+  await button(page, 'Check in').click();
+  await expect(page.getByRole('radio', { name: 'Friends' })).toBeChecked();
+  await expect(page.getByLabel('Note')).toHaveValue('');
 });
