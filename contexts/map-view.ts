@@ -37,6 +37,8 @@ export interface MapViewProps {
   zones?: ZoneShape[];
   handles?: Handle[];
   position?: Point | null;
+  /** A search result. */
+  place?: (Point & { name: string }) | null;
   /** Called once the map is ready, and after every move. */
   onViewportChange?(viewport: Viewport): void;
   onPress?(point: Point): void;

@@ -1,82 +1,114 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MapFilters } from '@/components/map/map-filters';
-import { SpotSheet } from '@/components/spots/spot-sheet';
-import { OfflineBadge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
-import { Column, Row } from '@/components/ui/layout';
-import { FLOATING, SPACE } from '@/constants/tokens';
+import { MapActions } from '@/components/map/map-actions';
+import { MapHeader } from '@/components/map/map-header';
+import { MapSheets } from '@/components/map/map-sheets';
+import { ZoneLayerHint } from '@/components/map/zone-layer-hint';
+import { USUAL_SPOT_SHEET_HEIGHT } from '@/components/spots/spot-sheet';
+import { MAP_COLORS } from '@/constants/map-colors';
 import { useAdapters } from '@/contexts/adapters';
-import type { MapControl, Viewport } from '@/contexts/map-view';
-import type { Pin } from '@/domain/map/pin';
-import { showFailure } from '@/hooks/feedback/toast';
-import { useFreshFix, usePosition } from '@/hooks/location/use-position';
+import type { MapControl } from '@/contexts/map-view';
+import { useTheme } from '@/contexts/theme';
+import type { Point } from '@/domain/geo/point';
+import { ZOOMS } from '@/domain/map/zooms';
+import { zoneAt } from '@/domain/zones/zone';
+import { usePosition } from '@/hooks/location/use-position';
+import { useAddSpotAt } from '@/hooks/map/use-add-spot-at';
+import { useFreshCellsOnFocus } from '@/hooks/map/use-from-cells';
+import { useLiveTile } from '@/hooks/map/use-live-tile';
+import { useMapCamera } from '@/hooks/map/use-map-camera';
+import { useMapDestination } from '@/hooks/map/use-map-destination';
 import { useMapFilters, useShownCategories } from '@/hooks/map/use-map-filters';
+import { useMapSheet } from '@/hooks/map/use-map-sheet';
 import { useMarkers } from '@/hooks/map/use-markers';
+import { useSearchedPlace } from '@/hooks/map/use-searched-place';
+import { useSelectedPin } from '@/hooks/map/use-selected-pin';
 import { LEAST_ZONE_ZOOM, useZones } from '@/hooks/map/use-zones';
-
-const STREET_ZOOM = 15.5;
-const WORLD = { lat: 30, lng: 0, zoom: 2 };
+import { haptic } from '@/services/haptics';
 
 export function MapScreen(): ReactNode {
   const { MapView } = useAdapters();
-  const { top } = useSafeAreaInsets();
+  const { scheme } = useTheme();
+  const navigation = useNavigation();
   const focused = useIsFocused();
-  const map = useRef<MapControl>(null);
-  const [viewport, setViewport] = useState<Viewport | null>(null);
-  const [selected, setSelected] = useState<Pin | null>(null);
-  const { fix } = usePosition();
-  const freshFix = useFreshFix();
-  const { showZones } = useMapFilters();
-  const markers = useMarkers(viewport, useShownCategories());
-  const zones = useZones(showZones && viewport && viewport.zoom >= LEAST_ZONE_ZOOM ? viewport.bounds : null);
+  const fix = usePosition((position) => position.fix);
+  const showZones = useMapFilters((filters) => filters.showZones);
+  const addSpotAt = useAddSpotAt();
 
-  const centred = useRef(false);
-  useEffect(() => {
-    if (!fix || !viewport || centred.current) return;
-    centred.current = true;
-    map.current?.moveTo({ ...fix, zoom: STREET_ZOOM });
-  }, [fix, viewport]);
+  const map = useRef<MapControl>(null);
+  const camera = useMapCamera(map);
+  const sheets = useMapSheet(camera);
+  const { viewport } = camera;
+  const { sheet } = sheets;
+  const opening = useMapDestination(camera, (at, spotId) => {
+    if (spotId) {
+      camera.showAbove(USUAL_SPOT_SHEET_HEIGHT, at, at.zoom);
+      sheets.open({ kind: 'spot', spotId });
+    } else {
+      camera.moveTo(at);
+      sheets.close();
+    }
+  });
+
+  const selected = useSelectedPin(sheet?.kind === 'spot' ? sheet : null, sheets.close);
+  const place = useSearchedPlace(viewport);
+  const markers = useMarkers(viewport, useShownCategories(), selected);
+  const zones = useZones(showZones && viewport && viewport.zoom >= LEAST_ZONE_ZOOM ? viewport.bounds : null);
+  useLiveTile(focused && viewport && viewport.zoom >= ZOOMS.town ? viewport : null);
+  useFreshCellsOnFocus();
+
+  function nameZoneAt(point: Point): void {
+    const zone = zoneAt(zones.data ?? [], point);
+    if (zone) sheets.open({ kind: 'zone', zone });
+    else sheets.close();
+  }
 
   return (
-    <View style={styles.screen}>
-      <MapView
-        ref={map}
-        initialCamera={fix ? { ...fix, zoom: STREET_ZOOM } : WORLD}
-        {...markers.data}
-        zones={zones.data}
-        position={fix}
-        selectedPinId={selected?.id}
-        onViewportChange={setViewport}
-        onPinPress={setSelected}
-        onPress={() => setSelected(null)}
-        onClusterPress={(cluster) => map.current?.moveTo({ ...cluster, zoom: cluster.opensAt })}
-      />
-      <Column gap={SPACE.small} style={[styles.top, { top: top + SPACE.gap }]}>
-        <MapFilters />
-        {markers.offline && (
-          <Row>
-            <OfflineBadge />
-          </Row>
-        )}
-      </Column>
-      <Button
-        icon="navigate"
-        title="Near me"
-        style={[styles.nearMe, FLOATING]}
-        onPress={() =>
-          freshFix().then((here) => map.current?.moveTo({ ...here, zoom: STREET_ZOOM }), showFailure)
+    <View onLayout={camera.onMapLayout} style={[styles.screen, { backgroundColor: MAP_COLORS[scheme].land }]}>
+      {opening && (
+        <MapView
+          ref={map}
+          initialCamera={opening}
+          {...markers.data}
+          zones={zones.data}
+          position={fix}
+          place={place}
+          selectedPinId={selected?.id}
+          onViewportChange={camera.onViewportChange}
+          onPress={nameZoneAt}
+          onPinPress={(pin) => sheets.open({ kind: 'spot', spotId: pin.id, pin })}
+          onClusterPress={(cluster) => camera.moveTo({ ...cluster, zoom: cluster.opensAt })}
+          onLongPress={(point) => {
+            haptic('tap');
+            addSpotAt(point);
+          }}
+        />
+      )}
+      <MapHeader
+        spots={markers}
+        found={place?.name}
+        sheets={sheets}
+        onLayout={camera.onControlsLayout}
+        onSearch={() =>
+          navigation.navigate(
+            'Search',
+            viewport ? { near: { lat: viewport.lat, lng: viewport.lng } } : undefined,
+          )
         }
       />
-      {selected && focused && <SpotSheet pin={selected} onClose={() => setSelected(null)} />}
+      {!sheet && (
+        <MapActions
+          locating={sheets.locating}
+          findMe={sheets.findMe}
+          onAddSpot={() => addSpotAt(fix ?? viewport)}
+        >
+          {showZones && <ZoneLayerHint zones={zones} camera={camera} />}
+        </MapActions>
+      )}
+      {focused && <MapSheets sheets={sheets} camera={camera} selected={selected} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  top: { position: 'absolute', left: SPACE.gutter, right: SPACE.gutter, pointerEvents: 'box-none' },
-  nearMe: { position: 'absolute', bottom: SPACE.section, alignSelf: 'center' },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -11,7 +11,7 @@ import type { Cluster } from '@/domain/map/markers';
 import type { ZoneShape } from '@/domain/zones/zone';
 import { ClusterBubble, clusterLabel } from './cluster-bubble';
 import { GOOGLE_STYLES } from './google-style';
-import { HANDLE_IMAGES, PIN_IMAGES, pinLabel, POSITION_IMAGE, POSITION_LABEL } from './pin-art';
+import { HANDLE_IMAGES, PIN_IMAGES, pinLabel, PLACE_IMAGE, POSITION_IMAGE, POSITION_LABEL } from './pin-art';
 import { regionBetween, toLatLng, toNativeCamera, toPoint, toViewport } from './region';
 
 const CENTRED = { x: 0.5, y: 0.5 };
@@ -63,6 +63,7 @@ export function GoogleMap({
   zones,
   handles,
   position,
+  place,
   ...on
 }: MapViewProps): ReactNode {
   const { scheme } = useTheme();
@@ -113,6 +114,15 @@ export function GoogleMap({
           anchor={CENTRED}
           accessibilityLabel={POSITION_LABEL}
           tappable={false}
+        />
+      )}
+      {place && (
+        <Marker
+          coordinate={toLatLng(place)}
+          image={PLACE_IMAGE}
+          anchor={CENTRED}
+          title={place.name}
+          accessibilityLabel={place.name}
         />
       )}
       {pins?.map((pin) => (

@@ -7,6 +7,7 @@ import {
   HANDLE_IMAGES,
   PIN_IMAGES,
   pinLabel,
+  PLACE_IMAGE,
   POSITION_IMAGE,
   POSITION_LABEL,
 } from '@/components/map/pin-art';
@@ -36,6 +37,7 @@ export function LibreMap({
   zones,
   handles,
   position,
+  place,
   ...on
 }: MapViewProps): ReactNode {
   const { scheme } = useTheme();
@@ -101,6 +103,11 @@ export function LibreMap({
           {position && (
             <LibreMarker map={map} at={position} label={POSITION_LABEL} anchor="center" layer={2}>
               <Image source={POSITION_IMAGE} style={PIN_SIZES.position} />
+            </LibreMarker>
+          )}
+          {place && (
+            <LibreMarker map={map} at={place} label={place.name} anchor="center" layer={0}>
+              <Image source={PLACE_IMAGE} style={PIN_SIZES.corner} />
             </LibreMarker>
           )}
           {pins?.map((pin) => {

@@ -17,6 +17,10 @@ export function distanceM(from: Point, to: Point): number {
   return distanceBetween([from.lat, from.lng], [to.lat, to.lng]) * 1000;
 }
 
+export function rounded({ lat, lng }: Point, decimals: number): Point {
+  return { lat: Number(lat.toFixed(decimals)), lng: Number(lng.toFixed(decimals)) };
+}
+
 /** Brings any longitude into -180…180. */
 export function wrapLng(lng: number): number {
   return lng >= -180 && lng <= 180 ? lng : ((((lng + 180) % 360) + 360) % 360) - 180;

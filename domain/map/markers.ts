@@ -23,10 +23,7 @@ function feature({ lat, lng }: Point, properties: Weighted): PointFeature<Weight
   return { type: 'Feature', properties, geometry: { type: 'Point', coordinates: [lng, lat] } };
 }
 
-/** What to draw for the spots in view. `zoom` counts 256-point tiles, as Google Maps does. */
-export function markersFor({ pins, crowds }: Tile, zoom: number): Markers {
-  if (crowds.length === 0 && pins.length <= MOST_SINGLE_PINS) return { pins, clusters: [] };
-
+function clustered({ pins, crowds }: Tile, zoom: number): Markers {
   const level = Math.max(0, Math.round(zoom));
   const index = new Supercluster<Weighted, Weighted>({
     radius: 48,
@@ -61,4 +58,15 @@ export function markersFor({ pins, crowds }: Tile, zoom: number): Markers {
     });
   }
   return markers;
+}
+
+/** What to draw for the spots in view. `zoom` counts 256-point tiles, as Google Maps does. */
+export function markersFor(view: Tile, zoom: number, selected: Pin | null = null): Markers {
+  const others = view.pins.filter((pin) => pin.id !== selected?.id);
+  const few = view.crowds.length === 0 && view.pins.length <= MOST_SINGLE_PINS;
+  const { pins, clusters } = few
+    ? { pins: others, clusters: [] }
+    : clustered({ ...view, pins: others }, zoom);
+  // In a steady order, so that a tap makes the map move no marker's view.
+  return { pins: [...pins, ...(selected ? [selected] : [])].sort((a, b) => b.lat - a.lat), clusters };
 }

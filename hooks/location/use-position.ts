@@ -42,6 +42,15 @@ async function locate(location: LocationSource): Promise<Fix> {
   }
 }
 
+/** Prompts if the system has not asked yet, and refuses without a yes. */
+async function gainAccess(location: LocationSource): Promise<'precise' | 'approximate'> {
+  const known = await location.access();
+  const access = known === 'unasked' ? await location.ask() : known;
+  setAccess(access);
+  if (access === 'unasked' || access === 'denied') throw new Refusal('location-denied');
+  return access;
+}
+
 /** Keeps `usePosition` current while the app is in front. It never prompts. */
 export function useFollowPosition(): void {
   const { location } = useAdapters();
@@ -64,12 +73,17 @@ export function useFollowPosition(): void {
 export function useFreshFix(): () => Promise<Fix> {
   const { location } = useAdapters();
   return useCallback(async () => {
-    const known = await location.access();
-    const access = known === 'unasked' ? await location.ask() : known;
-    setAccess(access);
-    if (access === 'approximate') throw new Refusal('location-approximate');
-    if (access !== 'precise') throw new Refusal('location-denied');
+    if ((await gainAccess(location)) === 'approximate') throw new Refusal('location-approximate');
     return locate(location);
+  }, [location]);
+}
+
+/** Like `useFreshFix`, for when the latest position will do, even an approximate one. */
+export function useAnyFix(): () => Promise<Fix> {
+  const { location } = useAdapters();
+  return useCallback(async () => {
+    await gainAccess(location);
+    return usePosition.getState().fix ?? locate(location);
   }, [location]);
 }
 

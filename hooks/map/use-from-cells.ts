@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { keepPreviousData, type QueryKey } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useAdapters } from '@/contexts/adapters';
 import { useMember } from '@/contexts/member';
 import { readDoc } from '@/services/firestore';
@@ -10,6 +12,25 @@ type ReadCell<Cell> = (id: string) => Promise<Cell | null>;
 export interface FromCells<T> extends Loaded<T> {
   /** False when some cells could not be read and the device has no copy of them. */
   complete: boolean;
+}
+
+export function cellKey(collection: string, id: string): QueryKey {
+  return [collection, 'cell', id];
+}
+
+/** For a screen that stays mounted: whenever it is returned to, reads again what has grown stale. */
+export function useFreshCellsOnFocus(): void {
+  const { queries } = useMember().cache;
+  useFocusEffect(
+    useCallback(
+      () =>
+        void queries.refetchQueries(
+          { type: 'active', stale: true, predicate: ({ queryKey }) => queryKey[1] === 'fresh' },
+          { cancelRefetch: false },
+        ),
+      [queries],
+    ),
+  );
 }
 
 /**
@@ -27,7 +48,7 @@ export function useFromCells<Cell, T>(
 
   const fetchCell: ReadCell<Cell> = (id) =>
     queries.fetchQuery({
-      queryKey: [collection, 'cell', id],
+      queryKey: cellKey(collection, id),
       async queryFn() {
         const cell = await readDoc<Cell>(connection, `${collection}/${id}`);
         void copies.setItem(`${collection}/${id}`, JSON.stringify(cell));

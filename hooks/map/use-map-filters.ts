@@ -1,9 +1,11 @@
 import { create } from 'zustand';
+import type { NearOrder } from '@/domain/map/near-list';
 import { CATEGORIES, type Category } from '@/domain/spots/spot';
 
-export const useMapFilters = create<{ chosen: Category[]; showZones: boolean }>(() => ({
+export const useMapFilters = create<{ chosen: Category[]; showZones: boolean; order: NearOrder }>(() => ({
   chosen: [],
   showZones: true,
+  order: 'nearest',
 }));
 
 export function toggleCategory(category: Category): void {

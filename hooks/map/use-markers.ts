@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import type { Viewport } from '@/contexts/map-view';
 import { type Markers, markersFor } from '@/domain/map/markers';
-import { type MapTile, type Tile, tileId, unpackTile } from '@/domain/map/tiles';
+import type { Pin } from '@/domain/map/pin';
+import { type MapTile, type Tile, tileReader } from '@/domain/map/tiles';
 import { loadView } from '@/domain/map/view';
 import type { Category } from '@/domain/spots/spot';
 import type { Loaded } from '../data/loaded';
@@ -9,14 +10,22 @@ import { useFromCells } from './use-from-cells';
 
 export const MAP_TILES = 'mapTiles';
 
-export function useMarkers(viewport: Viewport | null, categories: readonly Category[]): Loaded<Markers> {
+/** What to draw in a view. `selected` is always a pin of its own, even if filtered out or in no tile yet. */
+export function useMarkers(
+  viewport: Viewport | null,
+  categories: readonly Category[],
+  selected: Pin | null = null,
+): Loaded<Markers> {
   const view = useFromCells<MapTile, Tile | null>(
     MAP_TILES,
     viewport && ['view', viewport.bounds, categories],
-    async (read) =>
-      viewport && loadView(viewport.bounds, categories, async (cell) => unpackTile(await read(tileId(cell)))),
+    async (read) => viewport && loadView(viewport.bounds, categories, tileReader(read)),
   );
   const zoom = Math.round(viewport?.zoom ?? 0);
-  const data = useMemo(() => (view.data ? markersFor(view.data, zoom) : undefined), [view.data, zoom]);
+  const data = useMemo(
+    () =>
+      view.data || selected ? markersFor(view.data ?? { pins: [], crowds: [] }, zoom, selected) : undefined,
+    [view.data, zoom, selected],
+  );
   return { ...view, data };
 }
