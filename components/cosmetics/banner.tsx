@@ -1,16 +1,43 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { tint } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/theme';
 import type { Appearance } from '@/domain/accounts/user';
+import { plainByDay, plainByNight } from './art/banners/plain';
+import { BANNER_CANVAS } from './art/drawing';
+import { Artwork } from './artwork';
+import { BANNERS, bundled } from './bundled';
+
+const PLAIN = { light: plainByDay, dark: plainByNight };
 
 interface Props {
-  person: Appearance;
+  person: Pick<Appearance, 'bannerItemId'>;
   height: number;
   /** Lets rare banners move. Leave it off in lists. */
   animated?: boolean;
 }
 
-export function Banner({ height }: Props): ReactNode {
-  return <View style={{ height, backgroundColor: tint(useTheme().colors.primary, 0.15) }} />;
+/** Fills its parent's width. The scene keeps its shape, and is cropped around its middle. */
+export function Banner({ person, height, animated }: Props): ReactNode {
+  const { scheme } = useTheme();
+  const aspectRatio = BANNER_CANVAS.width / BANNER_CANVAS.height;
+  return (
+    <View aria-hidden style={[styles.window, { height }]}>
+      <Artwork
+        drawing={bundled(BANNERS, person.bannerItemId) ?? PLAIN[scheme]}
+        canvas={BANNER_CANVAS}
+        animated={animated}
+        style={{ width: '100%', aspectRatio, minHeight: height, minWidth: height * aspectRatio }}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  window: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

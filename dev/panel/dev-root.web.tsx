@@ -5,6 +5,7 @@ import { Shell } from '@/app/shell';
 import { ThemeProvider, useTheme, useThemeChoice } from '@/contexts/theme';
 import { DevApp } from '../client/dev-app';
 import { useDevState } from '../client/dev-state';
+import { CosmeticsPage } from '../cosmetics/cosmetics-page';
 import { DevPanel } from './dev-panel';
 
 const FRAMED = window.self !== window.top;
@@ -69,6 +70,8 @@ export function DevRoot(): ReactNode {
     void joinState().then(() => setReady(true));
   }, []);
   if (!ready) return null;
+  const page = OPENED_AT.searchParams.get('cosmetics');
+  if (page !== null) return <CosmeticsPage page={page} />;
   return WIDE ? (
     <Shell>
       <Desk />
