@@ -12,10 +12,18 @@ import { ListGroup, ListRow } from '../ui/list';
 import { Sheet } from '../ui/sheet';
 import { Amounts, REASON_ICONS } from './ledger-row';
 
-export function HowToEarn({ onClose }: { onClose(): void }): ReactNode {
+interface Props {
+  title?: string;
+  onClose(): void;
+  /** Comes before the ways to earn. */
+  children?: ReactNode;
+}
+
+export function HowToEarn({ title = 'How to earn', onClose, children }: Props): ReactNode {
   const navigation = useNavigation();
   return (
-    <Sheet title="How to earn" onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
+      {children}
       <ListGroup note="Buds are only earned, never sold. Deleting a check-in or a spot takes its reward back.">
         <ListRow
           icon={REASON_ICONS.checkIn}

@@ -4,10 +4,16 @@ import type { Millis } from '../time';
 export const ITEM_TYPES = ['avatarFrame', 'profileBanner', 'nameStyle'] as const;
 export type ItemType = (typeof ITEM_TYPES)[number];
 
-export const ITEM_TYPE_NAMES: Record<ItemType, { one: string; many: string }> = {
-  avatarFrame: { one: 'Avatar frame', many: 'Frames' },
-  profileBanner: { one: 'Profile banner', many: 'Banners' },
-  nameStyle: { one: 'Name style', many: 'Names' },
+export const ITEM_TYPE_NAMES: Record<ItemType, string> = {
+  avatarFrame: 'frame',
+  profileBanner: 'banner',
+  nameStyle: 'name style',
+};
+
+export const ITEM_TYPE_PLURALS: Record<ItemType, string> = {
+  avatarFrame: 'Frames',
+  profileBanner: 'Banners',
+  nameStyle: 'Names',
 };
 
 /** The field of an account that holds the equipped item of each type. */

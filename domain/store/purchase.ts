@@ -5,7 +5,7 @@ import { counted } from '../text';
 import { SLOTS, type StoreItem } from './item';
 
 type Purse = Pick<User, 'buds' | 'xp' | 'rank'>;
-export type Obstacle = 'item-retired' | 'rank-too-low' | 'insufficient-buds';
+type Obstacle = 'item-retired' | 'rank-too-low' | 'insufficient-buds';
 export type ItemState = 'equipped' | 'owned' | 'affordable' | Obstacle;
 
 export interface GoalProgress {
@@ -25,7 +25,7 @@ export function stateOf(item: StoreItem, member: User, ownedIds: readonly string
   return ownedIds.includes(item.id) ? 'owned' : (obstacleTo(item, member) ?? 'affordable');
 }
 
-export function budsToGo(item: StoreItem, buds: number): string {
+function budsToGo(item: StoreItem, buds: number): string {
   return counted(item.priceBuds - buds, 'more Bud');
 }
 
@@ -58,4 +58,16 @@ export function goalProgress(item: StoreItem, saver: Purse): GoalProgress {
     return { progress, detail: `${budsToGo(item, saver.buds)} for ${item.name}` };
   if (saver.rank < item.minRank) return { progress, detail: `${item.name} unlocks at rank ${item.minRank}` };
   return { progress, detail: `You have enough for ${item.name}` };
+}
+
+/** What an item's card says: "Equipped", "Owned", "50 Buds", "10 more Buds" or "Rank 3". */
+export function stateText(item: StoreItem, state: ItemState, buds: number): string {
+  return {
+    equipped: 'Equipped',
+    owned: 'Owned',
+    affordable: counted(item.priceBuds, 'Bud'),
+    'insufficient-buds': budsToGo(item, buds),
+    'rank-too-low': `Rank ${item.minRank}`,
+    'item-retired': 'No longer sold',
+  }[state];
 }

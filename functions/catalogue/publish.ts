@@ -1,3 +1,4 @@
+import { ACHIEVEMENTS } from '@/domain/achievements/catalogue';
 import { STORE_ITEMS } from '@/domain/store/catalogue';
 import { STRAINS } from '@/domain/strains/catalogue';
 import type { Server } from '../core/server';
@@ -5,6 +6,7 @@ import type { Server } from '../core/server';
 const CATALOGUE: Record<string, readonly { id: string }[]> = {
   storeItems: STORE_ITEMS,
   strains: STRAINS.map((strain) => ({ ...strain, createdBy: null })),
+  achievements: ACHIEVEMENTS,
 };
 
 /** Writes the catalogue to Firestore, and counts it by collection. Running it again changes nothing. */
