@@ -63,7 +63,12 @@ export const Artwork = memo(function Artwork({
 }: Props & { animated?: boolean }): ReactNode {
   if (animated) return <Layers {...props} />;
   return (
-    <Image alt="" cachePolicy="memory" source={stillOf(props.drawing, props.canvas)} style={props.style} />
+    <Image
+      accessibilityLabel=""
+      cachePolicy="memory"
+      source={stillOf(props.drawing, props.canvas)}
+      style={props.style}
+    />
   );
 });
 

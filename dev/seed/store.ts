@@ -6,16 +6,16 @@ import type { Stage } from './stage';
 /** What each member would like, dearest wish first. They buy what they can afford, and wear the first of each type. */
 const WISHES: Record<string, string[]> = {
   lena: ['koi', 'alpenglow', 'afterglow', 'sunflower', 'moonrise'],
-  kofi: ['phoenix', 'amber-dunes', 'gilded', 'afterglow'],
+  kofi: ['orbit', 'amber-dunes', 'old-growth', 'glacier'],
   mira: ['crescent', 'ringed-world', 'stardust', 'moonlit'],
-  jonas: ['night-mix', 'night-drive', 'arcade'],
+  jonas: ['night-mix', 'night-drive', 'open-late', 'arcade'],
   yuki: ['alley-cat', 'bubbles', 'downtown', 'night-drive'],
   amara: ['forest-spirit', 'old-growth', 'misty-pines', 'field-notes'],
   theo: ['base-camp', 'trail-sign', 'alpenglow'],
   sofia: ['sunflower', 'afterglow', 'balloon-rise', 'amber-dunes'],
-  emil: ['pond-pal', 'heron-dawn', 'glacier'],
-  noor: ['fairy-ring', 'field-notes'],
-  ida: ['moonrise', 'moonlit'],
+  emil: ['pond-pal', 'heron-dawn', 'gilded', 'glacier'],
+  noor: ['fairy-ring', 'misty-pines', 'field-notes'],
+  ida: ['frost-crown', 'moonrise', 'moonlit'],
 };
 
 export async function seedStore(stage: Stage): Promise<void> {
