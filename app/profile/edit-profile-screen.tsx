@@ -77,7 +77,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         onChange={setAvatarUrl}
         onBusyChange={setUploading}
       />
-      <Field label="How others see you">
+      <Field label="Preview">
         <ProfileHeader preview person={{ ...me, displayName, avatarUrl }} />
       </Field>
       <ListGroup>

@@ -2,7 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyBoard, OffBoardNotice } from '@/components/leaderboard/absences';
+import { EmptyBoard, NoFriendsNotice, OffBoardNotice } from '@/components/leaderboard/absences';
 import { Podium, PODIUM_PLACES } from '@/components/leaderboard/podium';
 import { PinnedStanding, Standing } from '@/components/leaderboard/standing';
 import { OfflineBadge } from '@/components/ui/badge';
@@ -83,12 +83,13 @@ export function LeaderboardScreen(): ReactNode {
             </WhenLoaded>
             {rows.data && (
               <Text variant="small" color="muted" centred>
-                {"Your XP is live. Others' is updated hourly."}
+                {"Your XP is live. Everyone else's updates hourly."}
                 {board === 'weekly' && `\nNext week starts ${formatDateTime(weekStart(now) + WEEK)}.`}
               </Text>
             )}
           </Column>
         }
+        ListFooterComponent={scope === 'friends' && rows.data?.length ? NoFriendsNotice : null}
       />
       <View style={[styles.pinned, { borderColor: colors.border }]}>
         {own ? <PinnedStanding row={own} position={position} /> : <OffBoardNotice board={board} />}

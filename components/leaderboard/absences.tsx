@@ -1,24 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useMember } from '@/contexts/member';
 import type { Board, Scope } from '@/domain/leaderboard/board';
 import { CHECK_IN_REWARD } from '@/domain/rewards/rewards';
 import { EmptyState } from '../ui/empty-state';
 import { Notice } from '../ui/notice';
 
+/** What to show a member who has no friends yet. */
+function useInvitation(): ComponentProps<typeof EmptyState> | null {
+  const navigation = useNavigation();
+  if (useMember().circle.friendIds.length > 0) return null;
+  return {
+    icon: 'people',
+    title: 'Better with friends',
+    body: 'Add friends to see who climbs highest.',
+    action: { title: 'Find friends', onPress: () => navigation.navigate('Friends') },
+  };
+}
+
+export function NoFriendsNotice(): ReactNode {
+  const invitation = useInvitation();
+  return invitation && <Notice {...invitation} />;
+}
+
 export function EmptyBoard({ board, scope }: { board: Board; scope: Scope }): ReactNode {
   const navigation = useNavigation();
-  const { circle } = useMember();
-  if (scope === 'friends' && circle.friendIds.length === 0) {
-    return (
-      <EmptyState
-        icon="people"
-        title="Better with friends"
-        body="Add friends to see who climbs highest."
-        action={{ title: 'Find friends', onPress: () => navigation.navigate('Friends') }}
-      />
-    );
-  }
+  const invitation = useInvitation();
+  if (scope === 'friends' && invitation) return <EmptyState {...invitation} />;
   return (
     <EmptyState
       icon="trophy"

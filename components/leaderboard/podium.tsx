@@ -22,8 +22,14 @@ const PLACES = [
 ] as const;
 
 const DUSK = {
-  light: { sky: ['#F7F4FF', '#FFF8F1', '#FED7AA'], hills: ['#DDD0FB', '#A78BFA', '#8B5CF6', '#6D28D9'] },
-  dark: { sky: ['#0E0A1C', '#170F2E', '#6B2D5C'], hills: ['#2A1A55', '#3F2386', '#4C27A6', '#6D28D9'] },
+  light: {
+    sky: ['#EDE5FF', '#F8F1FF', '#FFF6F6', '#FFF3E4', '#FDBA74'],
+    hills: ['#DDD0FB', '#A78BFA', '#8B5CF6', '#6D28D9'],
+  },
+  dark: {
+    sky: ['#0B0818', '#110B24', '#190F30', '#2E1640', '#B4486A'],
+    hills: ['#2A1A55', '#3F2386', '#4C27A6', '#6D28D9'],
+  },
 };
 
 /** From the far range to the winner's hill, in a box of 300 by `HILLS_HEIGHT`. */

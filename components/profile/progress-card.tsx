@@ -28,7 +28,7 @@ export function ProgressCard(): ReactNode {
         onPress={() => setShowingRanks(true)}
         style={[styles.half, styles.xp]}
       >
-        <Row wrap gap={0} style={styles.figures}>
+        <Row wrap gap={SPACE.tight} style={styles.figures}>
           <Text variant="strong" color="gold">
             {xpText(xp)}
           </Text>
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0 },
   half: { paddingHorizontal: 14, paddingVertical: SPACE.gap },
   xp: { flex: 1, gap: SPACE.small },
-  figures: { justifyContent: 'space-between', columnGap: SPACE.small },
+  figures: { justifyContent: 'space-between' },
   divider: { width: 1, marginVertical: SPACE.gap },
   buds: { alignItems: 'center', minWidth: 84 },
 });

@@ -33,7 +33,7 @@ function TypeMix({ log }: { log: StrainLogEntry[] }): ReactNode {
           <View key={type} style={{ flex: count, backgroundColor }} />
         ))}
       </Row>
-      <Row wrap gap={0} style={styles.legend}>
+      <View style={styles.legend}>
         {shares.map(({ type, backgroundColor, count }) => (
           <Row key={type} gap={6}>
             <View style={[styles.dot, { backgroundColor }]} />
@@ -42,7 +42,7 @@ function TypeMix({ log }: { log: StrainLogEntry[] }): ReactNode {
             </Text>
           </Row>
         ))}
-      </Row>
+      </View>
     </Card>
   );
 }
@@ -68,6 +68,6 @@ export function StrainLogHeader({ log, onSearch }: { log: StrainLog; onSearch():
 const styles = StyleSheet.create({
   total: { justifyContent: 'space-between' },
   bar: { height: 8, alignItems: 'stretch', borderRadius: RADIUS.pill, overflow: 'hidden' },
-  legend: { columnGap: SPACE.card },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.card },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
 });

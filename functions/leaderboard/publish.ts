@@ -38,8 +38,12 @@ async function dropPastWeeks(server: Server): Promise<void> {
 
 /** The only way by which XP, rank and achievements reach other members. */
 export const publishStandings: Sweep = async (server) => {
+  const publications: Promise<void>[] = [];
   for await (const page of pagesOf(server.db.users.where('xpUnpublished', '==', true), MEMBERS_AT_ONCE)) {
-    await finishAll(page.map(({ id }) => Work.run(server, (work) => publishMember(work, id))));
+    const started = page.map(({ id }) => Work.run(server, (work) => publishMember(work, id)));
+    publications.push(...started);
+    // A fault is raised at the end, so that it starves no later page.
+    await Promise.allSettled(started);
   }
-  await dropPastWeeks(server);
+  await finishAll([...publications, dropPastWeeks(server)]);
 };
