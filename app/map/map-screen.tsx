@@ -16,7 +16,7 @@ import { zoneAt } from '@/domain/zones/zone';
 import { usePosition } from '@/hooks/location/use-position';
 import { useAddSpotAt } from '@/hooks/map/use-add-spot-at';
 import { useFreshCellsOnFocus } from '@/hooks/map/use-from-cells';
-import { useLiveTile } from '@/hooks/map/use-live-tile';
+import { useLiveTiles } from '@/hooks/map/use-live-tiles';
 import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useMapDestination } from '@/hooks/map/use-map-destination';
 import { useMapFilters, useShownCategories } from '@/hooks/map/use-map-filters';
@@ -55,7 +55,7 @@ export function MapScreen(): ReactNode {
   const place = useSearchedPlace(viewport);
   const markers = useMarkers(viewport, useShownCategories(), selected);
   const zones = useZones(showZones && viewport && viewport.zoom >= LEAST_ZONE_ZOOM ? viewport.bounds : null);
-  useLiveTile(focused && viewport && viewport.zoom >= ZOOMS.town ? viewport : null);
+  useLiveTiles(focused && viewport && viewport.zoom >= ZOOMS.town ? viewport.bounds : null);
   useFreshCellsOnFocus();
 
   function nameZoneAt(point: Point): void {

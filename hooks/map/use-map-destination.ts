@@ -2,10 +2,11 @@ import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { TabRoutes } from '@/constants/routes';
 import type { Camera } from '@/contexts/map-view';
+import { boundsAround } from '@/domain/geo/bounds';
 import { distanceM } from '@/domain/geo/point';
 import { ZOOMS } from '@/domain/map/zooms';
 import { usePosition } from '../location/use-position';
-import { useLiveTile } from './use-live-tile';
+import { useLiveTiles } from './use-live-tiles';
 import type { MapCamera } from './use-map-camera';
 import { useStartCamera } from './use-start-camera';
 
@@ -30,7 +31,8 @@ export function useMapDestination(
     params?.lat !== undefined && params.lng !== undefined
       ? { lat: params.lat, lng: params.lng, zoom: params.zoom ?? ZOOMS.street }
       : null;
-  useLiveTile(params?.spotId && ready ? asked : null);
+  // The spot may be so new that no tile has it yet.
+  useLiveTiles(asked && params?.spotId && ready ? boundsAround(asked, 1) : null);
 
   const [opening, setOpening] = useState<Camera | null>(null);
   if (!opening && (asked ?? start)) setOpening(asked ?? start);
