@@ -1,4 +1,3 @@
-import { Image, type ImageSource } from 'expo-image';
 import { memo, type ReactNode, useId, useMemo, useRef } from 'react';
 import { type ImageStyle, type StyleProp, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -7,6 +6,7 @@ import { useOnScreen } from '@/hooks/store/use-on-screen';
 import type { Canvas, Drawing } from './art/drawing';
 import { svgOf } from './art/paint';
 import { animationOf } from './motion';
+import { Still } from './still';
 
 interface Props {
   drawing: Drawing;
@@ -14,19 +14,15 @@ interface Props {
   style: StyleProp<ImageStyle>;
 }
 
-const stills = new Map<Drawing, ImageSource>();
+const uris = new Map<Drawing, string>();
 
-function stillOf(drawing: Drawing, canvas: Canvas): ImageSource {
-  const still = stills.get(drawing) ?? {
-    uri: `data:image/svg+xml;base64,${btoa(
-      svgOf(
-        canvas,
-        drawing().map(({ marks }) => marks),
-      ),
-    )}`,
-  };
-  stills.set(drawing, still);
-  return still;
+function uriOf({ drawing, canvas }: Props): string {
+  const known = uris.get(drawing);
+  if (known) return known;
+  const layers = drawing().map(({ marks }) => marks);
+  const uri = `data:image/svg+xml;base64,${btoa(svgOf(canvas, layers))}`;
+  uris.set(drawing, uri);
+  return uri;
 }
 
 function Layers({ drawing, canvas, style }: Props): ReactNode {
@@ -61,15 +57,7 @@ export const Artwork = memo(function Artwork({
   animated,
   ...props
 }: Props & { animated?: boolean }): ReactNode {
-  if (animated) return <Layers {...props} />;
-  return (
-    <Image
-      accessibilityLabel=""
-      cachePolicy="memory"
-      source={stillOf(props.drawing, props.canvas)}
-      style={props.style}
-    />
-  );
+  return animated ? <Layers {...props} /> : <Still uri={uriOf(props)} style={props.style} />;
 });
 
 const COVER = { width: '100%', height: '100%', preserveAspectRatio: 'xMidYMid slice' };

@@ -16,7 +16,7 @@ interface Props {
   animated?: boolean;
 }
 
-/** Fills its parent's width. The scene keeps its shape, and is cropped around its middle. */
+/** Fills its parent's width. The scene keeps its shape, and is cropped around its subject, right of the middle. */
 export function Banner({ person, height, animated }: Props): ReactNode {
   const { scheme } = useTheme();
   const aspectRatio = BANNER_CANVAS.width / BANNER_CANVAS.height;
@@ -26,16 +26,16 @@ export function Banner({ person, height, animated }: Props): ReactNode {
         drawing={bundled(BANNERS, person.bannerItemId) ?? PLAIN[scheme]}
         canvas={BANNER_CANVAS}
         animated={animated}
-        style={{ width: '100%', aspectRatio, minHeight: height, minWidth: height * aspectRatio }}
+        style={[styles.scene, { aspectRatio, minHeight: height, minWidth: height * aspectRatio }]}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  scene: { width: '100%', left: '68%', transform: [{ translateX: '-68%' }] },
   window: {
     alignSelf: 'stretch',
-    alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     pointerEvents: 'none',

@@ -81,8 +81,8 @@ export const NAME_STYLES: Record<string, NameStyle> = {
     typeface: 'Fredoka_700Bold',
     scale: 1.14,
     inks: {
-      light: ['#0369A1', '#6D3BE0', '#BE1876', '#0B7285'],
-      dark: ['#7DD3FC', '#C4B5FD', '#F9A8D4', '#7DF0E0'],
+      light: ['#0369A1', '#6D3BE0', '#BE1876'],
+      dark: ['#7DF0E0', '#7DD3FC', '#C4B5FD', '#F9A8D4'],
     },
     shadow: { color: { light: '#CDEFFF', dark: '#1D3F9E' }, x: 0, y: 2, blur: 0.5 },
     charm: CHARMS.bubbles,

@@ -48,7 +48,7 @@ const Lettering = memo(function Lettering({ name, look, variant, animated }: Let
     color: inks[scheme].at(-1),
     // Swashes and glows get a taller line, which takes no more room than a plain one.
     lineHeight: fontSize * 2,
-    marginVertical: lineHeight / 2 - fontSize,
+    marginVertical: lineHeight / 2 - fontSize - (plate ? 1 : 0),
     ...(useTypeface(typeface) && { fontFamily: typeface, fontSize: fontSize * scale }),
     ...(shadow && {
       textShadowColor: shadow.color[scheme],
@@ -56,23 +56,20 @@ const Lettering = memo(function Lettering({ name, look, variant, animated }: Let
       textShadowRadius: shadow.blur,
     }),
   };
-  const content = (
-    <>
-      <Text variant={variant} numberOfLines={1} style={[styles.letters, letters]}>
-        {inGradient(name, inks[scheme], BANDS[variant])}
-      </Text>
-      <Artwork
-        drawing={charm}
-        canvas={CHARM_CANVAS}
-        animated={animated}
-        style={{ width: fontSize, height: fontSize }}
-      />
-      {animated && shimmers && <Shimmer />}
-    </>
-  );
   return (
     <View style={styles.line}>
-      {plate ? <View style={[styles.line, styles.plate, plate]}>{content}</View> : content}
+      <View style={[styles.line, plate && styles.plate, plate]}>
+        <Text variant={variant} numberOfLines={1} style={[styles.letters, letters]}>
+          {inGradient(name, inks[scheme], BANDS[variant])}
+        </Text>
+        <Artwork
+          drawing={charm}
+          canvas={CHARM_CANVAS}
+          animated={animated}
+          style={{ width: fontSize, height: fontSize }}
+        />
+        {animated && shimmers && <Shimmer />}
+      </View>
     </View>
   );
 });
@@ -90,5 +87,5 @@ export function StyledName({ person, variant = 'strong', animated = false }: Pro
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 2, flexShrink: 1, maxWidth: '100%' },
   letters: { flexShrink: 1, letterSpacing: 0, paddingHorizontal: 2 },
-  plate: { borderWidth: 1, marginVertical: -1, paddingHorizontal: 6, overflow: 'hidden' },
+  plate: { borderWidth: 1, top: -1, paddingHorizontal: 6, overflow: 'hidden' },
 });

@@ -34,7 +34,7 @@ export function FeaturedCollection({ collection, items, onPress }: Props): React
         </View>
         <Column grow gap={0}>
           <Text variant="eyebrow" color="primary">
-            Featured
+            This week
           </Text>
           <Text variant="title">{collection.name}</Text>
           <Text variant="small" color="muted">

@@ -40,7 +40,7 @@ export function HowToEarn({ title = 'How to earn', onClose, children }: Props): 
         <ListRow
           icon={REASON_ICONS.achievement}
           title="Earn achievements"
-          detail="The bigger ones come with Buds and XP."
+          detail="Many come with Buds and XP."
           onPress={() => {
             onClose();
             navigation.navigate('Achievements');

@@ -32,7 +32,7 @@ export function ItemPreview({ item, size }: { item: StoreItem; size: keyof typeo
         </View>
       )}
       {item.type === 'nameStyle' && (
-        <View style={styles.name}>
+        <View style={[styles.name, animated && styles.roomy]}>
           {!thumb && <Avatar person={person} size={Math.round(height / 3)} />}
           <StyledName
             person={thumb ? { ...person, displayName: 'Aa' } : person}
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     padding: 2,
     borderRadius: RADIUS.pill,
   },
+  roomy: { paddingHorizontal: SPACE.gutter },
   name: { alignSelf: 'stretch', alignItems: 'center', gap: SPACE.gap, paddingHorizontal: SPACE.tight },
 });

@@ -30,7 +30,7 @@ export function ItemSheet(): ReactNode {
               <View style={styles.banner}>
                 <Banner animated person={person} height={136} />
               </View>
-              <Row gap={SPACE.section} style={styles.person}>
+              <Row gap={SPACE.wide} style={styles.person}>
                 <View style={styles.avatar}>
                   <Avatar animated person={person} size={88} />
                 </View>

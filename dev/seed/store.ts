@@ -3,7 +3,7 @@ import { obstacleTo } from '@/domain/store/purchase';
 import { read } from '@/functions/core/reads';
 import type { Stage } from './stage';
 
-/** What each member would like, dearest wish first. They buy what they can afford, and wear the first of each type. */
+/** What each member would like. They buy what they can afford, and wear the first of each type. */
 const WISHES: Record<string, string[]> = {
   lena: ['koi', 'alpenglow', 'afterglow', 'sunflower', 'moonrise'],
   kofi: ['orbit', 'amber-dunes', 'old-growth', 'glacier'],

@@ -14,7 +14,7 @@ const LISTINGS: Record<CollectionId, Record<ItemType, Listing[]>> = {
   'golden-hour': {
     avatarFrame: [
       ['sunflower', 'Sunflower', 'common', 50, 1, 'Always facing the light. The bee is included.'],
-      ['phoenix', 'Phoenix', 'legendary', 600, 6, 'Wings of fire that beat up a trail of embers.'],
+      ['phoenix', 'Phoenix', 'legendary', 600, 6, 'Wings of fire, shedding embers with every beat.'],
     ],
     profileBanner: [
       ['amber-dunes', 'Amber Dunes', 'rare', 140, 2, 'A caravan crosses the last ridge before dark.'],

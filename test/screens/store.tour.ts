@@ -29,7 +29,7 @@ test('the Store, as a regular', async ({ open }) => {
   const goal = page.getByRole('button', { name: /^Your goal/ });
   await goal.hover();
   await capture(page, 'store');
-  await page.mouse.wheel(0, 450);
+  await page.mouse.wheel(0, 432);
   await capture(page, 'store-shelf');
 
   await goal.click();

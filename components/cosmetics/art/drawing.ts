@@ -26,7 +26,7 @@ export interface Canvas {
 
 /** The avatar is the circle of radius 50 around the origin. */
 export const FRAME_CANVAS: Canvas = { x: -70, y: -70, width: 140, height: 140 };
-/** A banner is cropped around its middle, and an avatar covers its lower left. */
+/** A banner's edges may be cropped, and an avatar covers its lower left. */
 export const BANNER_CANVAS: Canvas = { x: 0, y: 0, width: 400, height: 180 };
 /** The small picture beside a name. */
 export const CHARM_CANVAS: Canvas = { x: -12, y: -12, width: 24, height: 24 };
