@@ -40,6 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             onPress={() => navigation.navigate('Article', { name: name as ArticleName })}
           />
         ))}
+        <ListRow icon="flag" title="Report a member" onPress={() => navigation.navigate('ReportMember')} />
         {contactEmail ? (
           <ListRow
             icon="mail"

@@ -1,8 +1,11 @@
 import type { Area } from '../core/area';
 import { deleteAccount, restoreAccount } from './departure';
+import { eraseDueAccounts } from './erase';
+import { exportData } from './export-data';
 import { hidePostsWhileLeaving } from './hide-posts';
 
 export const privacy: Area = {
-  actions: { deleteAccount, restoreAccount },
+  actions: { deleteAccount, exportData, restoreAccount },
   triggers: { users: hidePostsWhileLeaving },
+  sweeps: { hourly: eraseDueAccounts },
 };
