@@ -132,8 +132,9 @@ service cloud.firestore {
       allow read: if isMember();
     }
 
+    // Not even a moderator learns who reported them.
     match /reports/{reportId} {
-      allow read: if isModerator();
+      allow read: if isModerator() && resource.data.authorId != request.auth.uid;
     }
 
     match /moderationLog/{entryId} {

@@ -2,6 +2,7 @@ import '@/dev/stack/own-ports';
 import { runStack } from '@/dev/stack/lifetime';
 import { findChromium, requireEmulatorTools } from '@/dev/stack/prerequisites';
 import { requireDeclaredIndexes } from './support/indexes';
+import { requireRuleCoverage } from './support/rule-coverage';
 import { run, serveExportedApp, startFreshBackend } from '@/dev/stack/test-stack';
 
 runStack(async () => {
@@ -20,5 +21,6 @@ runStack(async () => {
   await run('jest', ['--selectProjects', 'server']);
   await run('playwright', ['test', '--project', 'screens', '--project', 'journeys']);
   await requireDeclaredIndexes();
+  await requireRuleCoverage();
   return 0;
 });

@@ -10,6 +10,9 @@ const BROWSERS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+/** Those on the Fetch standard's list of bad ports that a modest offset can reach. */
+const BARRED_PORTS = [5060, 5061, 6000];
+
 export function requireEmulatorTools(): void {
   // macOS has a `java` that only says that Java is missing, so it has to be run.
   if (spawnSync('java', ['-version']).status !== 0)
@@ -30,6 +33,8 @@ export function findChromium(): string {
 
 export async function requireFreePorts(host: string, ports: number[]): Promise<void> {
   for (const port of ports) {
+    if (BARRED_PORTS.includes(port))
+      throw new Complaint(`Browsers refuse port ${port}. Choose another PORT_OFFSET.`);
     await new Promise((resolve, reject) => {
       const probe = createServer().listen(port, host, () => probe.close(resolve));
       probe.once('error', () =>

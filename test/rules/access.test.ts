@@ -26,7 +26,7 @@ const ACCESS = {
   'strains/x': [MEMBERS, MEMBERS],
   'achievements/x': [MEMBERS, MEMBERS],
   'leaderboards/allTime/rows/$': [MEMBERS, MEMBERS],
-  'reports/x': [MODERATOR, MODERATOR],
+  'reports/x': [MODERATOR, NOBODY],
   'moderationLog/x': [MODERATOR, MODERATOR],
   ...Object.fromEntries(
     [
@@ -38,6 +38,14 @@ const ACCESS = {
       'handles',
       'whereabouts',
       'receipts',
+      'reportCases',
+      'zoneImports',
+      'spotChecks',
+      'spotNames',
+      'spotBands',
+      'removedTags',
+      'photoVotes',
+      'mediaTrash',
       'anythingElse',
     ].map((name) => [`${name}/$`, [NOBODY, NOBODY]]),
   ),
@@ -74,7 +82,14 @@ async function whoCan(callers, attempt) {
 test.each(Object.entries(ACCESS))('%s', async (pattern, [get, list]) => {
   const { ownerId, callers } = await everyKindOfCaller();
   const path = pattern.replace('$', ownerId);
-  const owned = { userId: ownerId, status: 'visible', visibility: 'public', taggedUserIds: [], read: false };
+  const owned = {
+    userId: ownerId,
+    authorId: ownerId,
+    status: 'visible',
+    visibility: 'public',
+    taggedUserIds: [],
+    read: false,
+  };
   await world.firestore.doc(path).set({ ...owned, ...(await world.firestore.doc(path).get()).data() });
 
   expect({
@@ -140,4 +155,20 @@ test('only its owner marks a notification as read', async () => {
 
 test('someone without a profile can see that they have none', async () => {
   expect((await world.clientOf('newcomer').doc('users/newcomer').get()).exists).toBe(false);
+});
+
+test('a moderator cannot read a report about themselves', async () => {
+  const { id } = await world.moderator();
+  await world.firestore.doc('reports/x').set({ authorId: id });
+  const reports = world.clientOf(id, { moderator: true }).collection('reports');
+  const attempts = [
+    reports.doc('x').get(),
+    reports.where('authorId', '==', id).get(),
+    reports.where('authorId', '==', 'another').get(),
+  ];
+  expect(await Promise.all(attempts.map(outcomeOf))).toEqual([
+    'permission-denied',
+    'permission-denied',
+    'ok',
+  ]);
 });

@@ -1,29 +1,9 @@
-import { availableParallelism } from 'node:os';
-import { PROJECT_ID } from '@/dev/ports';
-import { LOCAL_ONLY } from '@/dev/server/environment';
 import declared from '@/firestore.indexes.json';
 import { Complaint } from '@/scripts/run-script';
-
-/** The journeys' project, and one for each Jest worker. */
-const PROJECTS = [
-  PROJECT_ID,
-  ...Array.from({ length: availableParallelism() }, (_, index) => `demo-test-${index + 1}`),
-];
+import { emulatorReports } from './emulator-reports';
 
 /** The emulator also reports queries that only test for equality. Firestore serves those without an index. */
 const EQUALITY_ONLY: string[] = [];
-
-export function emulatorReports(name: (project: string) => string) {
-  return Promise.all(
-    PROJECTS.map(async (project) =>
-      (
-        await fetch(
-          `http://${LOCAL_ONLY.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${project}:${name(project)}`,
-        )
-      ).json(),
-    ),
-  );
-}
 
 function describe(collection, fields) {
   const named = fields.filter(({ fieldPath }) => fieldPath !== '__name__');
