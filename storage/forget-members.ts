@@ -18,9 +18,10 @@ export async function forgetMembers(
     const stale = (await copies.entries()).filter((entry) => mention.test(entry.join(' ')));
     await Promise.all(stale.map(([key]) => copies.removeItem(key)));
     void queries.resetQueries({
-      // A reply that is still on its way may date from before the block.
+      // A first reply that is still on its way may date from before the block.
       predicate: ({ queryHash, state }) =>
-        state.fetchStatus === 'fetching' || mention.test(queryHash + JSON.stringify(state.data)),
+        (state.fetchStatus === 'fetching' && state.data === undefined) ||
+        mention.test(queryHash + JSON.stringify(state.data)),
     });
   }
   await essentials.setItem(FORGOTTEN, hiddenIds.join(' '));

@@ -51,7 +51,7 @@ export function Companions({ userIds }: { userIds: string[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { marginVertical: -SPACE.small },
+  line: { marginVertical: -SPACE.small, paddingVertical: SPACE.small },
   face: { padding: 2, marginRight: -OVERLAP, borderRadius: RADIUS.pill },
   names: { flex: 1 },
 });

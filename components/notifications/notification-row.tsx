@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { tint } from '@/constants/theme';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
+import { achievementsAmong } from '@/domain/achievements/catalogue';
 import type { InboxNotification } from '@/domain/notifications/notification';
 import { useProfile } from '@/hooks/accounts/use-profile';
 import { useRelation } from '@/hooks/friends/use-friendship';
 import { useOpenSubject } from '@/hooks/notifications/use-open-subject';
 import { useNow } from '@/hooks/use-now';
 import { formatAgo } from '@/services/locale';
+import { AchievementBadge } from '../achievements/achievement-badge';
 import { Avatar } from '../cosmetics/avatar';
 import { BYLINE_AVATAR } from '../feed/byline';
 import { FriendButtons } from '../friends/friend-buttons';
@@ -88,15 +90,18 @@ function FromMember({ notification, actorId }: Props & { actorId: string }): Rea
 
 function FromHighground({ notification }: Props): ReactNode {
   const { colors } = useTheme();
-  const earned = notification.type === 'achievement';
-  const color = earned ? 'gold' : 'primary';
+  const [earned] = notification.type === 'achievement' ? achievementsAmong([notification.refId]) : [];
   return (
     <Line
       notification={notification}
       picture={
-        <View style={[styles.sign, { backgroundColor: tint(colors[color], 0.14) }]}>
-          <Icon name={earned ? 'ribbon' : 'shield-half'} size={22} color={color} />
-        </View>
+        earned ? (
+          <AchievementBadge achievement={earned} size={BYLINE_AVATAR} />
+        ) : (
+          <View style={[styles.sign, { backgroundColor: tint(colors.primary, 0.14) }]}>
+            <Icon name="shield-half" size={22} color="primary" />
+          </View>
+        )
       }
     >
       {notification.message}

@@ -1,4 +1,4 @@
-import { HOUR } from '@/domain/time';
+import { DAY, HOUR } from '@/domain/time';
 import type { Stage } from './stage';
 
 /** Whom each member asked. Two circles of friends, which Kofi, Yuki and Sofía join up. */
@@ -14,7 +14,7 @@ const FRIENDS: Record<string, string[]> = {
 };
 
 const WAITING = [
-  { from: 'noor', to: 'lena', hoursAgo: 2 },
+  { from: 'noor', to: 'lena', hoursAgo: 0.25 },
   { from: 'emil', to: 'lena', hoursAgo: 27 },
   { from: 'lena', to: 'ida', hoursAgo: 50 },
   { from: 'pavel', to: 'kofi', hoursAgo: 8 },
@@ -34,4 +34,15 @@ export async function seedFriends(stage: Stage): Promise<void> {
     await stage.act(from, 'requestFriend', { userId: to });
   }
   stage.now = now;
+}
+
+/** Leaves unread only what other members sent in the last two days. */
+export async function readOldNotices(stage: Stage): Promise<void> {
+  const { db, firestore } = await stage.server();
+  const batch = firestore.batch();
+  for (const notice of (await db.notifications.get()).docs) {
+    const { type, createdAt } = notice.data();
+    if (type === 'achievement' || createdAt < stage.today - 2 * DAY) batch.update(notice.ref, { read: true });
+  }
+  await batch.commit();
 }

@@ -50,5 +50,6 @@ export async function announceTags(
   const added = tagsOf(after).filter(
     (userId) => !earlier.includes(userId) && standing.includes(userId) && friendIds.includes(userId),
   );
-  await Promise.all(added.map((userId) => notify(work, { ...about, userId, actorId: current.userId })));
+  const cause = { actorId: current.userId, at: current.editedAt ?? current.createdAt };
+  await Promise.all(added.map((userId) => notify(work, { ...about, ...cause, userId })));
 }

@@ -1,5 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { InboxNotification } from '@/domain/notifications/notification';
+import type { Millis } from '@/domain/time';
 import type { Work } from '../core/work';
 
 interface Notice extends Pick<InboxNotification, 'userId' | 'type' | 'refId'> {
@@ -8,6 +9,8 @@ interface Notice extends Pick<InboxNotification, 'userId' | 'type' | 'refId'> {
   opens?: InboxNotification['opens'];
   /** Tells apart several notices about one subject. Without it, a subject notifies a member once. */
   occasion?: string;
+  /** When it happened, if that was before this work. */
+  at?: Millis;
 }
 
 function refOf(
@@ -31,7 +34,7 @@ export async function notify(work: Work, notice: Notice): Promise<void> {
     message: message ?? null,
     opens: opens ?? null,
     read: false,
-    createdAt: work.now,
+    createdAt: notice.at ?? work.now,
   });
 }
 

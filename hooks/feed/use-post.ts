@@ -3,6 +3,7 @@ import { useAdapters } from '@/contexts/adapters';
 import { useMember } from '@/contexts/member';
 import type { CheckIn } from '@/domain/check-ins/check-in';
 import { asSeenBy } from '@/domain/feed/audience';
+import { id } from '@/domain/fields';
 import { isRefusal, Refusal } from '@/domain/refusal';
 import { watchDoc } from '@/services/firestore';
 import type { Loaded } from '../data/loaded';
@@ -20,11 +21,13 @@ export function usePost(checkInId: string): Loaded<CheckIn> {
     () => watchDoc<CheckIn>(connection, `checkIns/${checkInId}`),
     [connection, checkInId],
   );
-  const live = useLive(checkInId, watch, { active: useInView() });
+  // A link can hold anything, and Firestore throws at a malformed path.
+  const wellFormed = id.safeParse(checkInId).success;
+  const live = useLive(checkInId, watch, { active: useInView() && wellFormed });
   const withheld = isRefusal(live.error, 'not-found');
   const fetched = useActionResult('getPost', { checkInId }, { enabled: withheld, gcTime: 0, staleTime: 0 });
 
   const source = withheld ? fetched : live;
   const data = source.data && asSeenBy(source.data, { ...circle, id: me.id });
-  return data === null ? { ...source, data: undefined, error: GONE } : { ...source, data };
+  return data === null || !wellFormed ? { ...source, data: undefined, error: GONE } : { ...source, data };
 }

@@ -7,6 +7,9 @@ import { FeedReader } from '@/services/feed';
 import { eventually } from '../support/eventually';
 import { setUpWorld } from '../support/world';
 
+// The emulator can break a Node client's listen stream while it is being written to (firebase-tools 8654).
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 const world = setUpWorld();
 let ada, bo, spot, stop;
 
@@ -66,6 +69,7 @@ test("a new friend's recent check-ins arrive, without the private ones", async (
 test('posts, edits, visibility, deletions and unfriending reach an open feed', async () => {
   await world.befriend(ada, bo);
   const feed = openFeed(bo);
+  await feed.shows([]);
   const [first, tagging, last] = [await post(), await post({ taggedUserIds: [bo.id] }), await post()];
   const after = async (change, ids) => {
     await change;

@@ -5,8 +5,6 @@ import { notify } from '@/functions/notifications/notify';
 import { sendPush } from '@/functions/notifications/send-push';
 import { setUpWorld } from '../support/world';
 
-jest.mock('firebase-functions/logger');
-
 const world = setUpWorld();
 let ada, bo, spot;
 
@@ -56,11 +54,14 @@ test.each(['friendRequest', 'tagged', 'achievement', 'moderation'])(
 );
 
 test('a failing gateway, or none, costs neither the post nor the notice', async () => {
+  const logged = jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementation();
   world.push.send.mockRejectedValue(new Error('The gateway is down'));
   const { checkInId } = await tagBo();
   await world.settle();
   const [notice] = await tagNotices();
   expect([pushes('tagged').length, notice.refId]).toEqual([1, checkInId]);
+  expect(logged).toHaveBeenCalledWith('push failed', expect.any(Error));
+  logged.mockRestore();
   await expect(
     sendPush({ ...(await world.server()), push: null }, { id: notice.id, before: null, after: notice }),
   ).resolves.toBeUndefined();

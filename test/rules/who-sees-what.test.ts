@@ -1,4 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+  collection,
+  connectFirestoreEmulator,
+  doc,
+  getDoc,
+  getDocs,
+  getFirestore,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore/lite';
+import { LOOPBACK } from '@/dev/ports';
 import { standingAt } from '@/dev/seed/stage';
+import { PORTS } from '@/dev/server/environment';
 import { offsetBy } from '@/domain/geo/point';
 import { AREAS } from '@/functions/areas';
 import { dispatch } from '@/functions/core/dispatch';
@@ -50,44 +65,62 @@ const SEEN_BY = {
 
 let cast, spot, device, checkIn;
 
-function queries(client, viewerId) {
-  const all = client.collection('checkIns');
-  const byAuthor = all.where('userId', '==', checkIn.userId);
-  const shared = (query) =>
-    query.where('status', '==', 'visible').where('visibility', '==', checkIn.visibility);
-  const tagging = (query) => query.where('taggedUserIds', 'array-contains', viewerId);
-  return [
-    all,
-    byAuthor,
-    all.where('spotId', '==', spot.id),
-    shared(all),
-    tagging(all),
-    shared(byAuthor),
-    tagging(shared(byAuthor)),
-  ].map((query) => query.orderBy('createdAt', 'desc'));
+const apps = [];
+afterEach(() => Promise.all(apps.splice(0).map(deleteApp)));
+
+/** The lite SDK makes plain requests, which suits thousands of refused reads better than a listen stream. */
+function clientOf(userId) {
+  apps.push(initializeApp({ projectId: world.projectId }, randomUUID()));
+  const client = getFirestore(apps.at(-1));
+  connectFirestoreEmulator(
+    client,
+    LOOPBACK,
+    PORTS.firestore,
+    userId ? { mockUserToken: { user_id: userId } } : {},
+  );
+  return client;
 }
 
-const stored = async (ref) => (await ref.get()).data();
-const listed = async (query) => (await query.get()).docs.map((doc) => doc.data());
+/** From asking for everything to asking for exactly what the rules allow. */
+function filters(viewerId) {
+  const byAuthor = where('userId', '==', checkIn.userId);
+  const shared = [where('status', '==', 'visible'), where('visibility', '==', checkIn.visibility)];
+  const tagging = where('taggedUserIds', 'array-contains', viewerId);
+  return [
+    [],
+    [byAuthor],
+    [where('spotId', '==', spot.id)],
+    shared,
+    [tagging],
+    [byAuthor, ...shared],
+    [byAuthor, ...shared, tagging],
+  ];
+}
+
+const stored = async (client, path) => (await getDoc(doc(client, path))).data();
+const listed = async (client, path, filter = []) =>
+  (await getDocs(query(collection(client, path), ...filter, orderBy('createdAt', 'desc')))).docs.map((each) =>
+    each.data(),
+  );
 
 const WAYS = {
-  document: ({ client }) => [stored(client.doc(`checkIns/${checkIn.id}`))],
-  query: ({ client, id }) => queries(client, id).map(listed),
+  document: ({ client }) => [stored(client, `checkIns/${checkIn.id}`)],
+  query: ({ client, id }) => filters(id).map((filter) => listed(client, 'checkIns', filter)),
   feed: ({ client, id }) =>
     [id, cast.friend.id].map(async (owner) => {
-      const entries = await listed(client.collection(`feeds/${owner}/entries`));
-      return Promise.all(entries.map(({ checkInId }) => stored(client.doc(`checkIns/${checkInId}`))));
+      const entries = await listed(client, `feeds/${owner}/entries`);
+      return Promise.all(entries.map(({ checkInId }) => stored(client, `checkIns/${checkInId}`)));
     }),
   post: ({ call }) => [call('getPost', { checkInId: checkIn.id })],
   profile: ({ client, call }) => [
     call('listPosts', { userId: checkIn.userId }),
-    ...['profiles', 'users', 'whereabouts'].map((name) => stored(client.doc(`${name}/${checkIn.userId}`))),
+    ...['profiles', 'users', 'whereabouts'].map((name) => stored(client, `${name}/${checkIn.userId}`)),
   ],
-  spot: ({ client, call }) => [call('getSpot', { spotId: spot.id }), stored(client.doc(`spots/${spot.id}`))],
+  spot: ({ client, call }) => [call('getSpot', { spotId: spot.id }), stored(client, `spots/${spot.id}`)],
   photo: ({ client, call }) => [
     call('listPhotos', { spotId: spot.id, order: 'newest' }),
     call('listMyPhotos'),
-    stored(client.doc(`photos/${checkIn.photoId}`)),
+    stored(client, `photos/${checkIn.photoId}`),
   ],
 };
 
@@ -130,11 +163,11 @@ beforeEach(async () => {
   );
   cast = {
     ...Object.fromEntries(
-      members.map((member) => [member.handle, { ...member, client: world.clientOf(member.id) }]),
+      members.map((member) => [member.handle, { ...member, client: clientOf(member.id) }]),
     ),
     visitor: {
       id: 'visitor',
-      client: world.clientOf(null),
+      client: clientOf(null),
       call: async (action, input) => dispatch(await world.server(), AREAS.api, null, { action, input }),
     },
   };
@@ -205,7 +238,7 @@ test('no action names either side of a block to the other, or holds what is priv
   const { author } = cast;
   const everything = ({ call, client }) =>
     repliesTo([
-      stored(client.doc(`profiles/${author.id}`)),
+      stored(client, `profiles/${author.id}`),
       call('searchMembers', { query: author.handle }),
       call('listFriends'),
       call('listFriendRequests'),
