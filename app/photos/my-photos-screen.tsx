@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { NoOwnPhotos } from '@/components/photos/no-own-photos';
 import { PhotoGrid } from '@/components/photos/photo-grid';
 import { OfflineBadge } from '@/components/ui/badge';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { BackHeader, Screen } from '@/components/ui/screen';
@@ -49,14 +49,7 @@ export function MyPhotosScreen({ navigation }: ScreenProps<'MyPhotos'>): ReactNo
         below={(photo) => (
           <Origin photo={photo} onPress={() => navigation.navigate('Spot', { spotId: photo.spotId })} />
         )}
-        empty={
-          <EmptyState
-            icon="camera"
-            title="No photos yet"
-            body="The photos that you add to spots and check-ins gather here."
-            action={{ title: 'Find a spot', onPress: () => navigation.popTo('Tabs', { screen: 'Map' }) }}
-          />
-        }
+        empty={<NoOwnPhotos />}
       />
     </Screen>
   );

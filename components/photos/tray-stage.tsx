@@ -11,6 +11,7 @@ import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
 import { ProgressBar } from '../ui/progress-bar';
 import { MediaPill } from './media-pill';
+import { MediaStepper } from './media-stepper';
 
 interface Props {
   controls: Tray;
@@ -67,23 +68,13 @@ export function TrayStage({ controls, photo, place, count }: Props): ReactNode {
         />
       </Row>
       {count > 1 && (
-        <Row style={styles.order}>
-          <IconButton
-            kind="onMedia"
-            icon="arrow-back"
-            label="Move earlier"
-            disabled={place === 0}
-            onPress={() => controls.move(id, -1)}
-          />
-          <MediaPill icon="swap-horizontal" title={`Position ${place + 1} of ${count}`} />
-          <IconButton
-            kind="onMedia"
-            icon="arrow-forward"
-            label="Move later"
-            disabled={place === count - 1}
-            onPress={() => controls.move(id, 1)}
-          />
-        </Row>
+        <MediaStepper
+          title={`Move · ${place + 1} of ${count}`}
+          index={place}
+          count={count}
+          labels={['Move earlier', 'Move later']}
+          onStep={(by) => controls.move(id, by)}
+        />
       )}
       {underWay && (
         <View style={styles.progress}>
@@ -106,6 +97,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   status: { marginLeft: SPACE.tight, marginRight: 'auto' },
-  order: { alignSelf: 'center' },
   progress: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

@@ -15,7 +15,7 @@ interface Props {
   onPress(): void;
 }
 
-export const THUMB = { width: 51, height: 51, borderRadius: RADIUS.input } as const;
+export const THUMB = { width: 49, height: 49, borderRadius: RADIUS.input } as const;
 
 export function TrayThumb({ photo, place, chosen, onPress }: Props): ReactNode {
   const { colors } = useTheme();

@@ -1,17 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, tint } from '@/constants/theme';
 import { DURATION, SPACE } from '@/constants/tokens';
 import { useMember } from '@/contexts/member';
 import { AlwaysDark } from '@/contexts/theme';
+import type { Size } from '@/domain/photos/sizes';
 import { retryBrokenPhotos } from '@/hooks/photos/use-photo-source';
-import { closeViewer, dropViewed, useViewer, type ViewedPhoto } from '@/hooks/photos/viewer';
+import { closeViewer, dropViewed, turnViewerTo, useViewer, type ViewedPhoto } from '@/hooks/photos/viewer';
 import { IconButton } from '../ui/icon-button';
-import { Row } from '../ui/layout';
-import { ViewerCounter } from './viewer-counter';
+import { MediaStepper } from './media-stepper';
 import { ViewerDetails } from './viewer-details';
 import { ViewerMenu } from './viewer-menu';
 import { ViewerPages } from './viewer-pages';
@@ -20,7 +20,8 @@ import { ViewerPages } from './viewer-pages';
 const FADE = { ground: 500, controls: 80 };
 
 function OpenViewer({ photos, photo }: { photos: ViewedPhoto[]; photo: ViewedPhoto }): ReactNode {
-  const frame = useSafeAreaFrame();
+  const [frame, setFrame] = useState<Size>();
+  const hasMore = useViewer((viewer) => viewer.hasMore);
   const insets = useSafeAreaInsets();
   const index = photos.indexOf(photo);
   const [bare, setBare] = useState(false);
@@ -49,25 +50,40 @@ function OpenViewer({ photos, photo }: { photos: ViewedPhoto[]; photo: ViewedPho
   return (
     <Animated.View
       role="dialog"
-      aria-modal
+      // On iOS it would also hide the sheets that open above the viewer. `UnderViewer` serves phones.
+      aria-modal={Platform.OS === 'web'}
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       aria-label="Photo viewer"
       onAccessibilityEscape={closeViewer}
       style={[StyleSheet.absoluteFill, entrance]}
     >
       <StatusBar style="light" />
       <Animated.View style={[StyleSheet.absoluteFill, styles.ground, ground]} />
-      <ViewerPages photos={photos} index={index} frame={frame} pull={pull} onTap={onTap} />
-      <Animated.View style={[StyleSheet.absoluteFill, styles.controls, controls, bare && styles.hidden]}>
-        <Row style={[styles.top, { marginTop: insets.top + SPACE.gap }]}>
-          <IconButton kind="onMedia" icon="close" label="Close the photo" onPress={closeViewer} />
-          {photos.length > 1 && <ViewerCounter index={index} count={photos.length} />}
-          <ViewerMenu photo={photo} />
-        </Row>
-        <View style={[styles.details, { paddingBottom: Math.max(insets.bottom, SPACE.gutter) }]}>
-          <AlwaysDark>
-            <ViewerDetails photo={photo} />
-          </AlwaysDark>
-        </View>
+      {frame && <ViewerPages photos={photos} index={index} frame={frame} pull={pull} onTap={onTap} />}
+      <Animated.View style={[styles.top, { top: insets.top + SPACE.gap }, controls, bare && styles.hidden]}>
+        <IconButton kind="onMedia" icon="close" label="Close the photo" onPress={closeViewer} />
+        {photos.length > 1 && (
+          <MediaStepper
+            title={`${index + 1} of ${photos.length}${hasMore ? '+' : ''}`}
+            index={index}
+            count={photos.length}
+            labels={['Previous photo', 'Next photo']}
+            onStep={(by) => turnViewerTo(index + by)}
+          />
+        )}
+        <ViewerMenu photo={photo} />
+      </Animated.View>
+      <Animated.View
+        style={[
+          styles.details,
+          { paddingBottom: Math.max(insets.bottom, SPACE.gutter) },
+          controls,
+          bare && styles.hidden,
+        ]}
+      >
+        <AlwaysDark>
+          <ViewerDetails photo={photo} />
+        </AlwaysDark>
       </Animated.View>
     </Animated.View>
   );
@@ -80,18 +96,28 @@ export function Viewer(): ReactNode {
   const photo = photos.find(({ id }) => id === currentId);
 
   useEffect(() => {
-    for (const { id, uploaderId } of photos) if (hiddenIds.includes(uploaderId)) dropViewed(id);
-  }, [photos, hiddenIds]);
+    for (const { id, uploaderId } of useViewer.getState().photos)
+      if (hiddenIds.includes(uploaderId)) dropViewed(id);
+  }, [hiddenIds]);
 
   return photo ? <OpenViewer photos={photos} photo={photo} /> : null;
 }
 
 const styles = StyleSheet.create({
   ground: { backgroundColor: COLORS.dark.background },
-  controls: { justifyContent: 'space-between', pointerEvents: 'box-none' },
   hidden: { display: 'none' },
-  top: { justifyContent: 'space-between', marginHorizontal: SPACE.gap, pointerEvents: 'box-none' },
+  top: {
+    position: 'absolute',
+    left: SPACE.gap,
+    right: SPACE.gap,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
   details: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
     paddingHorizontal: SPACE.gutter,
     paddingTop: SPACE.card,
     backgroundColor: tint(COLORS.dark.background, 0.82),

@@ -19,10 +19,9 @@ export const photoActions = {
     'member',
     z.object({ spotId: id, order: z.enum(GALLERY_ORDERS), after: z.nullish(cursor) }),
   ).returns<Page<CreditedPhoto, PhotoCursor>>(),
-  listMyPhotos: action(
-    'member',
-    z.object({ after: z.nullish(cursor), most: z.nullish(z.int().check(z.gte(1), z.lte(PHOTOS_A_PAGE))) }),
-  ).returns<Page<MyPhoto, PhotoCursor>>(),
+  listMyPhotos: action('member', z.object({ after: z.nullish(cursor) })).returns<
+    Page<MyPhoto, PhotoCursor>
+  >(),
   /** Whether the caller may add photos without being at the spot now. */
   hasVisited: action('member', z.object({ spotId: id })).returns<{ visited: boolean }>(),
   addPhotos: action(

@@ -14,7 +14,6 @@ import { votedAmong } from './votes';
 interface Paging {
   by: 'votes' | 'date';
   after?: PhotoCursor | null;
-  most?: number | null;
 }
 
 function seenBy(userId: string, photo: Photo, voted: boolean): GalleryPhoto {
@@ -36,7 +35,7 @@ async function withVotes(call: Call, photos: Photo[]): Promise<GalleryPhoto[]> {
 async function readPage(
   { db }: Call,
   photos: Query<Photo>,
-  { by, after, most }: Paging,
+  { by, after }: Paging,
 ): Promise<Page<Photo, PhotoCursor>> {
   let query =
     by === 'votes'
@@ -49,9 +48,8 @@ async function readPage(
     query = query.startAfter(...(by === 'votes' ? [after.helpfulCount] : []), createdAt, after.photoId);
   }
 
-  const size = most ?? PHOTOS_A_PAGE;
-  const items = await find(query.limit(size));
-  const last = items[size - 1];
+  const items = await find(query.limit(PHOTOS_A_PAGE));
+  const last = items[PHOTOS_A_PAGE - 1];
   return {
     items,
     next: last ? { photoId: last.id, helpfulCount: last.helpfulCount, day: blurToDay(last.createdAt) } : null,
@@ -83,8 +81,8 @@ export const listPhotos: Handler<'listPhotos'> = async (call, { spotId, order, a
   return { items: credited(photos, people), next };
 };
 
-export const listMyPhotos: Handler<'listMyPhotos'> = async (call, paging) => {
-  const { items, next } = await readPage(call, uploadsOf(call, call.userId), { by: 'date', ...paging });
+export const listMyPhotos: Handler<'listMyPhotos'> = async (call, { after }) => {
+  const { items, next } = await readPage(call, uploadsOf(call, call.userId), { by: 'date', after });
   const spotIds = [...new Set(items.map((photo) => photo.spotId))];
   const spots = (await readAll(spotIds.map((id) => call.db.spots.doc(id)))).filter(canOpen);
   return {

@@ -11,6 +11,8 @@ export const PHOTO_READS = [
   actionKey('listPhotos'),
   actionKey('listMyPhotos'),
   actionKey('mySpots'),
+  actionKey('listSpots'),
+  actionKey('searchSpots'),
   actionKey('listPosts'),
   actionKey('getPost'),
   MY_CHECK_INS_KEY,

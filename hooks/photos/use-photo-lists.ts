@@ -32,16 +32,11 @@ export function useGallery(spotId: string, order: GalleryOrder): Paged<CreditedP
   );
 }
 
-/** `most` is the size of a page. */
-export function useMyPhotos(most?: number): Paged<MyPhoto> {
+export function useMyPhotos(): Paged<MyPhoto> {
   const call = useCaller();
   return useShowable(
-    usePaged<MyPhoto, PhotoCursor>(
-      actionKey('listMyPhotos', { most }),
-      (after) => call('listMyPhotos', { after, most }),
-      {
-        keepCopy: true,
-      },
-    ),
+    usePaged<MyPhoto, PhotoCursor>(actionKey('listMyPhotos'), (after) => call('listMyPhotos', { after }), {
+      keepCopy: true,
+    }),
   );
 }

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { LOOPBACK } from '@/dev/ports';
 import { offsetBy } from '@/domain/geo/point';
 import { filesOf } from '@/domain/photos/fields';
 import { MINUTE } from '@/domain/time';
@@ -19,7 +20,10 @@ async function openTray({ open, world }, metresAway = 0) {
   const page = await open({ as: member, at: offsetBy(spot, metresAway, 0), path: `/spot/${spot.id}/photos` });
   await button(page, 'Add photos').click();
   const sent = new Set();
-  page.on('request', (request) => request.method() === 'PUT' && sent.add(request.url()));
+  page.on(
+    'request',
+    (request) => request.method() === 'PUT' && sent.add(request.url().replace('localhost', LOOPBACK)),
+  );
   return {
     page,
     member,

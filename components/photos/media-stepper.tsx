@@ -1,27 +1,28 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SCRIM } from '@/constants/tokens';
-import { turnViewerTo, useViewer } from '@/hooks/photos/viewer';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 
 interface Props {
+  title: string;
   index: number;
   count: number;
+  labels: [back: string, forward: string];
+  onStep(by: -1 | 1): void;
 }
 
-/** Its arrows serve those who cannot swipe. */
-export function ViewerCounter({ index, count }: Props): ReactNode {
-  const hasMore = useViewer((viewer) => viewer.hasMore);
+/** A place in a row of photos between two arrows, legible on any photo. */
+export function MediaStepper({ title, index, count, labels: [back, forward], onStep }: Props): ReactNode {
   return (
-    <Row gap={0} style={styles.counter}>
+    <Row gap={0} style={styles.stepper}>
       <IconButton
         color="onMedia"
         icon="chevron-back"
-        label="Previous photo"
+        label={back}
         disabled={index === 0}
-        onPress={() => turnViewerTo(index - 1)}
+        onPress={() => onStep(-1)}
       />
       <Text
         aria-live="polite"
@@ -30,20 +31,20 @@ export function ViewerCounter({ index, count }: Props): ReactNode {
         maxFontSizeMultiplier={1.3}
         style={styles.digits}
       >
-        {`${index + 1} of ${count}${hasMore ? '+' : ''}`}
+        {title}
       </Text>
       <IconButton
         color="onMedia"
         icon="chevron-forward"
-        label="Next photo"
+        label={forward}
         disabled={index === count - 1}
-        onPress={() => turnViewerTo(index + 1)}
+        onPress={() => onStep(1)}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  counter: { borderRadius: RADIUS.pill, backgroundColor: SCRIM },
+  stepper: { alignSelf: 'center', borderRadius: RADIUS.pill, backgroundColor: SCRIM },
   digits: { fontVariant: ['tabular-nums'] },
 });
