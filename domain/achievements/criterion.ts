@@ -21,7 +21,7 @@ type Measure = keyof typeof MEASURES;
 
 export type Criterion = `${Measure}>=${number}`;
 
-export interface Progress {
+interface Progress {
   /** Never more than `needed`. */
   done: number;
   needed: number;

@@ -1,6 +1,6 @@
 import { BOARD_LENGTH, type BoardRow } from './board';
 
-export type Score = Pick<BoardRow, 'id' | 'xp'>;
+type Score = Pick<BoardRow, 'id' | 'xp'>;
 
 /** Most XP first. Ties go by id, descending, exactly as Firestore orders them. */
 export function byStanding(a: Score, b: Score): number {
@@ -21,7 +21,7 @@ export interface Gap {
   before: Score;
 }
 
-export interface Standings {
+interface Standings {
   top: BoardRow[];
   /** The viewer's position, once the rows in `gap`, if there is one, are added. Null if they have no row. */
   position: number | null;

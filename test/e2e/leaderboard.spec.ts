@@ -2,9 +2,9 @@ import { cardOf } from '@/domain/accounts/user';
 import { HOUR } from '@/domain/time';
 import { find } from '@/functions/core/reads';
 import { rowsOn } from '@/functions/leaderboard/rows';
+import { choose } from '../support/choose';
 import { button, expect, test } from '../support/journey';
 
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const pinned = (page, position, xp) =>
   page.getByRole('group', { name: `Your position: ${position}, ${xp} XP` });
 

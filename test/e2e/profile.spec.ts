@@ -1,9 +1,9 @@
 import { DAY } from '@/domain/time';
 import { read } from '@/functions/core/reads';
+import { choose } from '../support/choose';
 import { button, expect, test } from '../support/journey';
 import { pickPhotos, picture } from '../support/photos';
 
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const strainRows = (page) => page.getByRole('group', { name: /first tried/ });
 
 test('acceptance check 10: the strain log shows two strains, with counts 2 and 1', async ({

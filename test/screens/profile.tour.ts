@@ -1,7 +1,6 @@
 import { capture } from '../support/capture';
+import { choose } from '../support/choose';
 import { button, expect, sampleMember, test } from '../support/journey';
-
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 test("a regular's profile, achievements and leaderboard", async ({ open }) => {
   const page = await open({ as: sampleMember('lena'), path: '/profile' });
