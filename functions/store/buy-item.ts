@@ -8,11 +8,11 @@ import { postToLedger } from '../rewards/ledger';
 import { itemRef, ownershipRef, ownerships } from './collections';
 
 /** Every purchase writes the buyer's account, so within a purchase's transaction this count cannot change. */
-async function ownsRestOfCollection(call: Call, item: StoreItem): Promise<boolean> {
+async function ownsRestOfCollection(call: Call, item: StoreItem, itemsOwned: number): Promise<boolean> {
   const rest = STORE_ITEMS.filter(
     ({ id, collectionId }) => collectionId === item.collectionId && id !== item.id,
   ).map(({ id }) => id);
-  if (rest.length === 0) return false;
+  if (rest.length === 0 || itemsOwned < rest.length) return false;
   const owned = ownerships(call).where('userId', '==', call.userId).where('itemId', 'in', rest);
   return (await owned.count().get()).data().count === rest.length;
 }
@@ -29,7 +29,7 @@ export const buyItem: Handler<'buyItem'> = (call, { itemId, expectedPrice }) =>
     if (obstacle) throw new Refusal(obstacle);
 
     const [completes] = await Promise.all([
-      ownsRestOfCollection(call, item),
+      ownsRestOfCollection(call, item, user.stats.items),
       postToLedger(work, user, {
         buds: 0 - item.priceBuds,
         xp: 0,

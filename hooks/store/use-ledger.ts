@@ -17,7 +17,7 @@ export function useLedger(): Paged<LedgerEntry> {
     { keepCopy: true },
   );
   useEffect(() => {
-    void cache.queries.invalidateQueries({ queryKey: LEDGER_KEY }, { cancelRefetch: false });
+    void cache.queries.invalidateQueries({ queryKey: LEDGER_KEY });
   }, [cache, me.buds, me.xp]);
   return ledger;
 }

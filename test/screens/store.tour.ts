@@ -20,7 +20,7 @@ test('the sheet of all items', async ({ open }) => {
     shots.push(await sheet.screenshot({ path: `.local/screenshots/${colorScheme}/cosmetics.png` }));
   }
   await sharp(shots, { join: { across: 1 } })
-    .webp({ quality: 88, smartSubsample: true })
+    .webp({ quality: 82, smartSubsample: true })
     .toFile('.local/screenshots/cosmetics.webp');
 });
 

@@ -9,7 +9,7 @@ export type Motion = { seconds: number } & (
   | { kind: 'twinkle' | 'flicker' }
 );
 
-export interface Layer {
+interface Layer {
   marks: Marks;
   motion?: Motion;
 }
