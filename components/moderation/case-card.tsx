@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import type { CaseSummary } from '@/domain/moderation/console';
 import { TARGET_NAMES } from '@/domain/moderation/report';
-import { counted } from '@/domain/text';
+import { counted, tidyLine } from '@/domain/text';
 import { useNow } from '@/hooks/use-now';
 import { formatAgo } from '@/services/locale';
 import { Avatar } from '../cosmetics/avatar';
@@ -43,7 +43,7 @@ export function CaseCard({ summary }: { summary: CaseSummary }): ReactNode {
     author ? `@${author.handle}` : 'Deleted user',
     warnings > 0 && counted(warnings, 'warning'),
   ];
-  const body = preview && targetType !== 'user' ? bodyOf(preview) : '';
+  const body = preview && targetType !== 'user' ? tidyLine(bodyOf(preview)) : '';
   return (
     <Touchable onPress={() => navigation.navigate('Case', { caseId: id })}>
       <Card>
@@ -60,7 +60,6 @@ export function CaseCard({ summary }: { summary: CaseSummary }): ReactNode {
               {byline.filter(Boolean).join(' · ')}
             </Text>
           </Column>
-          <Icon name="chevron-forward" size={18} color="muted" />
         </Row>
         {body ? <Text numberOfLines={2}>{body}</Text> : null}
         <CaseBadges summary={summary} />

@@ -4,7 +4,6 @@ import { REASON_NAMES, STATUS_NAMES } from '@/domain/moderation/report';
 import { counted } from '@/domain/text';
 import { useNow } from '@/hooks/use-now';
 import { formatAgo, formatDate } from '@/services/locale';
-import { Badge } from '../ui/badge';
 import { Card, Column, Row, Section } from '../ui/layout';
 import { ListGroup } from '../ui/list';
 import { Notice } from '../ui/notice';
@@ -15,16 +14,14 @@ import { MemberLine } from './member-line';
 import { standingText } from './wording';
 
 function AuthorCard({ author, warnings }: { author: MemberRecord; warnings: number }): ReactNode {
-  const standing = standingText(author);
+  const marks = [standingText(author), warnings > 0 && counted(warnings, 'warning')].filter(Boolean);
   return (
     <Card>
-      <MemberLine person={author} detail={`Joined ${formatDate(author.createdAt)}`}>
-        <Badge
-          title={warnings > 0 ? counted(warnings, 'warning') : 'No warnings'}
-          color={warnings > 0 ? 'gold' : 'muted'}
-        />
-      </MemberLine>
-      {standing ? <Notice tone="warning" icon="pause-circle" title={standing} /> : null}
+      <MemberLine
+        person={author}
+        detail={`Joined ${formatDate(author.createdAt)}${warnings > 0 ? '' : ' · No warnings'}`}
+      />
+      {marks.length > 0 && <Notice tone="warning" title={marks.join(' · ')} />}
     </Card>
   );
 }

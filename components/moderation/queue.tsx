@@ -17,7 +17,7 @@ const ALL_OPEN: QueueFilter = { status: 'open', targetType: null, reason: null }
 function FilterChip<Value extends string>(props: RadioListProps<Value> & { value: Value }): ReactNode {
   const { label, options, value, onChange } = props;
   const [open, setOpen] = useState(false);
-  const chosen = value !== 'all';
+  const chosen = value !== Object.keys(options)[0];
   return (
     <>
       <Chip

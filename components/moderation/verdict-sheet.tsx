@@ -14,6 +14,7 @@ import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 import { ExplanationForm } from './explanation-form';
+import { MemberLine } from './member-line';
 import { ACTION_ICONS, suggestedReasons, verdictWording } from './wording';
 
 interface Props {
@@ -24,10 +25,11 @@ interface Props {
   onClose(): void;
 }
 
+const AGAINST_THE_AUTHOR: Verdict[] = ['warn', 'suspend', 'closeAccount'];
 const LENGTHS = { days: 'For a time', permanent: 'Permanently' };
 
 function VerdictForm({ detail, verdict, onDecided, onClose }: Props & { verdict: Verdict }): ReactNode {
-  const { targetType, targetId, revision } = detail;
+  const { targetType, targetId, revision, author } = detail;
   const wording = verdictWording(verdict, targetType);
   const queries = useQueryClient();
   const [length, setLength] = useState<keyof typeof LENGTHS>('days');
@@ -50,7 +52,11 @@ function VerdictForm({ detail, verdict, onDecided, onClose }: Props & { verdict:
 
   return (
     <>
-      <Text color="muted">{wording.detail}</Text>
+      {author && AGAINST_THE_AUTHOR.includes(verdict) ? (
+        <MemberLine person={author} detail={wording.detail} />
+      ) : (
+        <Text color="muted">{wording.detail}</Text>
+      )}
       {term && (
         <Segmented<keyof typeof LENGTHS>
           label="Length"

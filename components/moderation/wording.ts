@@ -50,7 +50,7 @@ export function verdictWording(verdict: Verdict, targetType: TargetType): Verdic
     },
     hide: {
       title: `Hide ${noun}`,
-      detail: 'Out of sight until a moderator restores it.',
+      detail: 'Out of sight until it is restored.',
       done: `${name} hidden`,
     },
     restore: { title: `Restore ${noun}`, detail: 'Members can see it again.', done: `${name} restored` },

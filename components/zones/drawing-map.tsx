@@ -82,7 +82,7 @@ export function DrawingMap({ board, camera, zoneId }: Props): ReactNode {
         />
         <IconButton
           kind="floating"
-          icon="trash-outline"
+          icon="refresh"
           label="Start again"
           disabled={drawing.rings.flat().length === 0}
           onPress={() => draw(() => drawingOf())}

@@ -1,11 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Hideable } from '@/domain/content-status';
 import type { Photo } from '@/domain/photos/photo';
+import type { Spot } from '@/domain/spots/spot';
 import { withdrawCheckIn } from '../check-ins/delete-check-in';
 import type { Work } from '../core/work';
 import { alignCheckInPhoto } from '../photos/check-in-photo';
 import { withdrawSpot } from '../spots/withdraw-spot';
 import { type Content, photoOf } from './subject';
+
+/** The creator's gallery photos are part of a spot. Those of others stay with their owners. */
+async function removeOwnPhotos(work: Work, { id, creatorId }: Spot): Promise<void> {
+  const { photos } = work.db;
+  const theirs = await work.find(photos.where('spotId', '==', id).where('uploaderId', '==', creatorId));
+  for (const photo of theirs) if (!photo.checkInId) work.update(photos.doc(photo.id), { status: 'removed' });
+}
 
 /** Hides, restores or removes a spot, photo or check-in. Removal also takes back what it gave its author. */
 export async function changeStatus(work: Work, content: Content, next: Hideable): Promise<void> {
@@ -18,7 +26,8 @@ export async function changeStatus(work: Work, content: Content, next: Hideable)
     case 'photo':
       return work.update(db.photos.doc(id), next);
     case 'spot':
-      if (removing) await withdrawSpot(work, content.item);
+      if (removing)
+        await Promise.all([withdrawSpot(work, content.item), removeOwnPhotos(work, content.item)]);
       return work.update(db.spots.doc(id), next);
     case 'checkIn': {
       const author = removing ? await work.account(content.item.userId) : null;

@@ -3,6 +3,7 @@ import { withCause } from '@/domain/content-status';
 import type { Spot } from '@/domain/spots/spot';
 import type { Moves } from '@/domain/zones/filing';
 import { type SpotEffect, zoneAt, type ZoneShape } from '@/domain/zones/zone';
+import type { Trigger } from '../core/area';
 import { collectionOf } from '../core/collections';
 import { pagesOf, read } from '../core/reads';
 import type { Server } from '../core/server';
@@ -90,3 +91,9 @@ export async function finishSpotChecks(server: Server): Promise<SpotEffect> {
     for (const { id } of page) effect = together(effect, await runSpotCheck(server, id));
   return effect;
 }
+
+/** A spot and a zone that are saved in the same moment each miss the other. */
+export const checkNewSpot: Trigger<'spots'> = async (server, { before, after }) => {
+  if (before || !after || !zoneAt(await zonesAt(server, [after]), after)) return;
+  await Work.run(server, (work) => bringIntoLine(work, [after], 'added'));
+};

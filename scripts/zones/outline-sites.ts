@@ -72,7 +72,11 @@ function partsOf(value: unknown, site: Site): Part[] {
 
   switch (shape?.type) {
     case undefined:
-      throw new Error(value ? 'Its geometry is not valid GeoJSON.' : 'It has no geometry.');
+      throw new Error(
+        value
+          ? 'Its geometry is not valid: check its type, and that its coordinates are numbers.'
+          : 'It has no geometry.',
+      );
     case 'Point':
       return [point(shape.coordinates)];
     case 'MultiPoint':

@@ -41,7 +41,7 @@ function refuseProjected(features: unknown[], crs: string | undefined): void {
 }
 
 /** The features of a collection, a bare feature or a bare geometry. Each is checked later, on its own. */
-export function featuresIn(text: string): unknown[] {
+function featuresIn(text: string): unknown[] {
   const found = document.safeParse(parse(text)).data;
   const bare = found?.type === 'Feature' ? found : positionsIn(found).length > 0 && { geometry: found };
   const features = found?.features ?? (bare ? [bare] : null);
