@@ -47,10 +47,10 @@ export async function loadZones(
   areas: Bounds[],
   read: (cell: string) => Promise<ZoneCell | null>,
 ): Promise<ZoneShape[]> {
-  const covering = (length: number): string[] => [
-    ...new Set(areas.flatMap((area) => cellsCovering(area, length))),
-  ];
   const found = new Map<string, ZoneShape>();
+  const coverings: string[][] = [];
+  const covering = (length: number): string[] =>
+    (coverings[length] ??= [...new Set(areas.flatMap((area) => cellsCovering(area, length)))]);
 
   async function visit(id: string): Promise<void> {
     const cell = await read(id);

@@ -1,3 +1,4 @@
+import { BASE32 } from 'geofire-common';
 import type { Bounds } from '../geo/bounds';
 import { cellsCovering } from '../geo/cells';
 import { Refusal } from '../refusal';
@@ -21,8 +22,28 @@ function bytesOf(packed: string): number {
   return new TextEncoder().encode(packed).length;
 }
 
+/** A geohash halves the longitudes and the latitudes in turn, five times a character. */
+function boundsOfCell(cell: string): Bounds {
+  const bounds = { south: -90, west: -180, north: 90, east: 180 };
+  const bits = Array.from(cell, (character) => BASE32.indexOf(character).toString(2).padStart(5, '0')).join(
+    '',
+  );
+  for (const [index, bit] of Array.from(bits).entries()) {
+    const [low, high] = index % 2 === 0 ? (['west', 'east'] as const) : (['south', 'north'] as const);
+    bounds[bit === '1' ? low : high] = (bounds[low] + bounds[high]) / 2;
+  }
+  return bounds;
+}
+
 function childrenFor(cell: string, bounds: Bounds): string[] {
-  const children = cellsCovering(bounds, cell.length + 1).filter((child) => child.startsWith(cell));
+  const { south, west, north, east } = boundsOfCell(cell);
+  const within = {
+    south: Math.max(south, bounds.south),
+    west: Math.max(west, bounds.west),
+    north: Math.min(north, bounds.north),
+    east: Math.min(east, bounds.east),
+  };
+  const children = cellsCovering(within, cell.length + 1).filter((child) => child.startsWith(cell));
   return children.length <= MOST_COPIES ? children : [];
 }
 

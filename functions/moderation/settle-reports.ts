@@ -1,9 +1,9 @@
 import { withCause } from '@/domain/content-status';
 import { type Report, REPORTS_THAT_HIDE, type ReportStatus } from '@/domain/moderation/report';
 import { afterDecision, queued, type ReportCase } from '@/domain/moderation/report-case';
-import { pagesOf } from '../core/reads';
 import type { Server } from '../core/server';
-import { Work } from '../core/work';
+import type { Work } from '../core/work';
+import { workThrough } from '../core/work-through';
 import { changeStatus } from './content';
 import { recordsIn } from './records';
 import { contentOf, readSubject } from './subject';
@@ -39,18 +39,12 @@ export async function dismissReportsBy(
   const { reports, cases } = recordsIn(server);
   const covers = (report: Report): boolean => report.reporterId === reporterId;
 
-  for await (const page of pagesOf(
-    reports.where('reporterId', '==', reporterId).where('status', '==', 'open'),
-  )) {
-    for (const { ref } of page) {
-      await Work.run(server, async (work) => {
-        const report = await work.read(ref);
-        const reportCase = report?.status === 'open' ? await work.read(cases.doc(report.caseId)) : null;
-        if (!reportCase) return;
-        const left = await settleReports(work, reportCase, { status: 'dismissed', moderatorId, covers });
-        const content = left < REPORTS_THAT_HIDE && contentOf(await readSubject(work, reportCase));
-        if (content) await changeStatus(work, content, withCause(content.item, 'reports', false));
-      });
-    }
-  }
+  const theirs = reports.where('reporterId', '==', reporterId).where('status', '==', 'open');
+  await workThrough(server, theirs, async (work, report) => {
+    const reportCase = report.status === 'open' ? await work.read(cases.doc(report.caseId)) : null;
+    if (!reportCase) return;
+    const left = await settleReports(work, reportCase, { status: 'dismissed', moderatorId, covers });
+    const content = left < REPORTS_THAT_HIDE && contentOf(await readSubject(work, reportCase));
+    if (content) await changeStatus(work, content, withCause(content.item, 'reports', false));
+  });
 }

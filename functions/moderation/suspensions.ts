@@ -3,8 +3,8 @@ import type { Term } from '@/domain/moderation/verdicts';
 import { Refusal } from '@/domain/refusal';
 import { DAY, type Millis } from '@/domain/time';
 import type { Handler, Sweep } from '../core/area';
-import { pagesOf } from '../core/reads';
-import { Work } from '../core/work';
+import type { Work } from '../core/work';
+import { workThrough } from '../core/work-through';
 import { notify } from '../notifications/notify';
 import { writeLog } from './log';
 import { recordOf } from './members';
@@ -40,20 +40,15 @@ export const liftSuspension: Handler<'liftSuspension'> = (call, { userId, reason
     });
   });
 
-export const endSuspensions: Sweep = async (server) => {
-  for await (const page of pagesOf(server.db.users.where('suspendedUntil', '<=', server.now))) {
-    for (const { id } of page) {
-      await Work.run(server, async (work) => {
-        const user = await work.account(id);
-        if (!user?.suspended || isSuspended(user, work.now)) return;
-        await release(work, user, {
-          message: 'Your suspension has ended. Welcome back.',
-          occasion: `ended${user.suspendedUntil}`,
-        });
-      });
-    }
-  }
-};
+export const endSuspensions: Sweep = (server) =>
+  workThrough(server, server.db.users.where('suspendedUntil', '<=', server.now), async (work, { id }) => {
+    const user = await work.account(id);
+    if (!user?.suspended || isSuspended(user, work.now)) return;
+    await release(work, user, {
+      message: 'Your suspension has ended. Welcome back.',
+      occasion: `ended${user.suspendedUntil}`,
+    });
+  });
 
 export const listSuspended: Handler<'listSuspended'> = async ({ db, now }, { cursor }) => {
   const page = await readPage(db.users.where('suspended', '==', true), {

@@ -1,6 +1,8 @@
 import { offsetBy } from '@/domain/geo/point';
 import { sizeOf } from '@/domain/zones/outline';
 import { find, read } from '@/functions/core/reads';
+import { planImport, runImport } from '@/functions/zones/import-zones';
+import { outlineSites } from '@/scripts/zones/outline-sites';
 import { button, expect, test } from '../support/journey';
 
 const THANKS = "Thanks, we'll review it.";
@@ -182,4 +184,30 @@ test('acceptance check 4: a zone drawn in the editor hides a spot and blocks a n
   const [{ bounds }] = await find(world.db.restrictedZones.where('name', '==', name));
   expect(sizeOf(bounds).widthM).toBeCloseTo(200, -1);
   expect((await read(world.db.spots.doc(spot.id))).status).toBe('visible');
+});
+
+test('an imported zone is found on the map, and its whole import switched off', async ({ open, world }) => {
+  const [moderator, , server] = await Promise.all([world.moderator(), world.spot(), world.server()]);
+  const site = {
+    properties: { leisure: 'playground' },
+    geometry: { type: 'Point', coordinates: [world.here.lng, world.here.lat] },
+  };
+  const name = `Town ${moderator.id}`;
+  await runImport(server, await planImport(server, { name, bufferM: 100 }, outlineSites([site], 100).zones));
+
+  const page = await open({ as: moderator, at: world.here, path: '/zones' });
+  await radio(page, 'Map').click();
+  // The map gives no sign of when its zones have come.
+  await expect(async () => {
+    if (await page.getByText('Tap a zone to edit it').isVisible())
+      await page.locator('canvas:visible').click();
+    await expect(page.getByRole('heading', { name: 'Playground' })).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await button(page, 'Back').click();
+
+  await radio(page, 'Imports').click();
+  await page.getByRole('switch', { name }).click();
+  await button(page, 'Switch off').click();
+  await expect(page.getByText('1 spot restored.')).toBeVisible();
+  await expect(page.getByRole('switch', { name })).not.toBeChecked();
 });

@@ -12,6 +12,7 @@ const stored = (name) => find(world.firestore.collection(name));
 
 test('three reports that arrive together hide a photo at once, and it leaves the cover', async () => {
   const [spot, reporters] = await Promise.all([world.spot(), members(3)]);
+  await world.settle();
   expect(await Promise.all(reporters.map((each) => report(each, 'photo', spot.cover.id)))).toEqual([
     'ok',
     'ok',
