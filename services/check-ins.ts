@@ -1,4 +1,4 @@
-import { collection, documentId, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
+import { collection, query, where } from 'firebase/firestore';
 import type { CheckIn } from '@/domain/check-ins/check-in';
 import type { Page } from '@/domain/page';
 import { Refusal } from '@/domain/refusal';
@@ -6,29 +6,14 @@ import type { LedgerEntry } from '@/domain/rewards/ledger';
 import type { Reward } from '@/domain/rewards/rewards';
 import type { Connection } from './connection';
 import { readDoc, readQuery } from './firestore';
+import { type HistoryCursor, readOwnHistory } from './own-history';
 
-export type CheckInCursor = Pick<CheckIn, 'createdAt' | 'id'>;
-
-const PAGE_SIZE = 20;
-
-/** A member's own check-ins, newest first. */
-export async function readOwnCheckIns(
-  { firestore }: Connection,
+export function readOwnCheckIns(
+  connection: Connection,
   userId: string,
-  after: CheckInCursor | null,
-): Promise<Page<CheckIn, CheckInCursor>> {
-  const items = await readQuery<CheckIn>(
-    query(
-      collection(firestore, 'checkIns'),
-      where('userId', '==', userId),
-      orderBy('createdAt', 'desc'),
-      orderBy(documentId(), 'desc'),
-      ...(after ? [startAfter(after.createdAt, after.id)] : []),
-      limit(PAGE_SIZE),
-    ),
-  );
-  const last = items[PAGE_SIZE - 1];
-  return { items, next: last ? { createdAt: last.createdAt, id: last.id } : null };
+  after: HistoryCursor | null,
+): Promise<Page<CheckIn, HistoryCursor>> {
+  return readOwnHistory(connection, { from: 'checkIns', userId, size: 20 }, after);
 }
 
 export async function readOwnCheckIn(

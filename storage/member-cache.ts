@@ -11,7 +11,11 @@ export interface MemberCache {
   copies: MemberStorage;
   /** The account and circle, kept apart so that browsing never evicts them. */
   essentials: MemberStorage;
+  /** Drops the saved queries that hold something which was deleted. */
+  forgetCopiesOf(id: string): Promise<void>;
 }
+
+const QUERY_PREFIX = 'query';
 
 /** Requests run, and fail, at once when offline: nothing waits in a queue for the network. */
 export function createQueryClient(): QueryClient {
@@ -29,11 +33,16 @@ export function openMemberCache(userId: string): MemberCache {
     queries: createQueryClient(),
     persister: experimental_createQueryPersister({
       storage: copies,
-      prefix: 'query',
+      prefix: QUERY_PREFIX,
       maxAge: 30 * DAY,
       refetchOnRestore: 'always',
     }),
     copies,
     essentials: openOfflineCache(userId, 'essentials'),
+    async forgetCopiesOf(id) {
+      for (const [key, copy] of await copies.entries()) {
+        if (key.startsWith(QUERY_PREFIX) && copy.includes(`"id":"${id}"`)) await copies.removeItem(key);
+      }
+    },
   };
 }

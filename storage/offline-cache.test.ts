@@ -152,6 +152,17 @@ test('while the device fails, reads still reach the server, and afterwards copie
   expect(await copies.getItem('spot')).toBe('2');
 });
 
+test('deleting something drops the saved queries that hold it, and no others', async () => {
+  const { queries, persister, copies, forgetCopiesOf } = openMemberCache('ada');
+  for (const id of ['deleted', 'standing']) {
+    queries.setQueryData([id], { items: [{ id }] });
+    await persister.persistQueryByKey([id], queries);
+  }
+  queries.clear();
+  await forgetCopiesOf('deleted');
+  expect((await copies.entries()).map(([key]) => key)).toEqual(['query-["standing"]']);
+});
+
 test("another account sees none of the first one's copies, and its sign-in wipes them", async () => {
   await open().setItem('spot', '1');
   expect([await open('adam').getItem('spot'), await lastHolder()]).toEqual([null, 'ada']);

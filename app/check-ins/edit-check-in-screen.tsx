@@ -18,9 +18,7 @@ import { useCheckInForm } from '@/hooks/check-ins/use-check-in-form';
 import { useMyCheckIn } from '@/hooks/check-ins/use-my-check-ins';
 import { useIsOnline } from '@/hooks/data/loaded';
 import { useAction } from '@/hooks/data/use-action';
-import { showToast } from '@/hooks/feedback/toast';
-import { useLeave } from '@/hooks/use-leave';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useEditorExit } from '@/hooks/use-editor-exit';
 import { formatDateTime } from '@/services/locale';
 
 const HEADER = <BackHeader title="Edit check-in" />;
@@ -30,15 +28,10 @@ function Editor({ checkIn }: { checkIn: CheckIn }): ReactNode {
   const suspended = useIsSuspended();
   const hidden = checkIn.status !== 'visible';
   const { control, handleSubmit, formState } = useCheckInForm(formOf(checkIn));
-  const release = useLeaveGuard(formState.isDirty);
-  const leave = useLeave();
+  const exit = useEditorExit(formState.isDirty);
   const edit = useAction('editCheckIn', {
     outdates: outdatedBy(checkIn),
-    onSuccess() {
-      showToast({ tone: 'success', title: 'Check-in updated' });
-      release();
-      leave();
-    },
+    onSuccess: () => exit('Check-in updated'),
   });
 
   return (

@@ -1,4 +1,5 @@
-import { type ReactNode, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { PostingFooter } from '@/components/check-ins/posting-footer';
@@ -13,6 +14,7 @@ import { Notice } from '@/components/ui/notice';
 import { BackHeader, Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
 import { SPACE } from '@/constants/tokens';
+import { point } from '@/domain/fields';
 import type { Point } from '@/domain/geo/point';
 import { MOST_PHOTOS_A_POST } from '@/domain/photos/fields';
 import { isRefusal } from '@/domain/refusal';
@@ -20,6 +22,7 @@ import type { SpotForm } from '@/domain/spots/contract';
 import { zoneAt } from '@/domain/zones/zone';
 import { usePostDraft } from '@/hooks/check-ins/use-post-draft';
 import { showToast } from '@/hooks/feedback/toast';
+import { usePosition } from '@/hooks/location/use-position';
 import { useStartCamera } from '@/hooks/map/use-start-camera';
 import { useAddress } from '@/hooks/places/use-address';
 import { useAddSpot } from '@/hooks/spots/use-add-spot';
@@ -29,8 +32,9 @@ import { useZonesAround } from '@/hooks/spots/use-zones-around';
 
 const HEADER = <BackHeader title="Add spot" />;
 
-function NewSpot({ start, ...screen }: ScreenProps<'AddSpot'> & { start: Point }): ReactNode {
-  const { form, pin, movePin } = useNewSpotForm(screen, start);
+function NewSpot({ start }: { start: Point }): ReactNode {
+  const navigation = useNavigation();
+  const { form, pin, movePin } = useNewSpotForm(start);
   const draft = usePostDraft('add-spot', form, MOST_PHOTOS_A_POST);
   const lookup = useAddress(pin);
   const zones = useZonesAround(pin).data;
@@ -38,7 +42,7 @@ function NewSpot({ start, ...screen }: ScreenProps<'AddSpot'> & { start: Point }
   const showOnMap = useShowOnMap();
   const add = useAddSpot(draft, (spot) => {
     showToast({ tone: 'success', title: 'Spot added', detail: REWARD_PROMISE });
-    if (screen.navigation.isFocused()) showOnMap(spot);
+    if (navigation.isFocused()) showOnMap(spot);
   });
   const { tray } = draft;
 
@@ -104,9 +108,16 @@ function NewSpot({ start, ...screen }: ScreenProps<'AddSpot'> & { start: Point }
   );
 }
 
-export function AddSpotScreen(screen: ScreenProps<'AddSpot'>): ReactNode {
-  const start = useStartCamera();
-  if (start) return <NewSpot {...screen} start={start} />;
+/** Opened without a point, it waits for the position for as long as one may still come. */
+export function AddSpotScreen({ route }: ScreenProps<'AddSpot'>): ReactNode {
+  const camera = useStartCamera();
+  const locating = usePosition(
+    ({ access, fix, lost }) => access === null || (access === 'precise' && !fix && !lost),
+  );
+  const [start, setStart] = useState<Point | undefined>(point.safeParse(route.params).data);
+  if (!start && camera && !locating) setStart(camera);
+
+  if (start) return <NewSpot start={start} />;
   return (
     <Screen header={HEADER}>
       <SpotSkeleton />

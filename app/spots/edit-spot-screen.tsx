@@ -13,11 +13,9 @@ import { WhenLoaded } from '@/components/ui/when-loaded';
 import type { ScreenProps } from '@/constants/routes';
 import { type SpotDetail, type SpotForm, spotForm } from '@/domain/spots/contract';
 import { useAction } from '@/hooks/data/use-action';
-import { showToast } from '@/hooks/feedback/toast';
 import { useSpot } from '@/hooks/spots/use-spot';
 import { useSpotChanged } from '@/hooks/spots/use-spot-changed';
-import { useLeave } from '@/hooks/use-leave';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useEditorExit } from '@/hooks/use-editor-exit';
 
 const HEADER = <BackHeader title="Edit spot" />;
 
@@ -29,15 +27,12 @@ function Editor({ spot }: Pick<SpotDetail, 'spot'>): ReactNode {
     resetOptions: { keepDirtyValues: true },
   });
   const changed = Object.keys(form.formState.dirtyFields).length > 0;
-  const release = useLeaveGuard(changed);
-  const leave = useLeave();
+  const exit = useEditorExit(changed);
   const spotChanged = useSpotChanged();
   const edit = useAction('editSpot', {
     onSuccess() {
       spotChanged(spot.id);
-      showToast({ tone: 'success', title: 'Spot updated' });
-      release();
-      leave();
+      exit('Spot updated');
     },
   });
 

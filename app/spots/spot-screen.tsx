@@ -24,7 +24,7 @@ export function SpotScreen({ route, navigation }: ScreenProps<'Spot'>): ReactNod
         <Button icon="location" title="Check in" onPress={() => navigation.navigate('CheckIn', { spotId })} />
       }
     >
-      <SpotPage key={spotId} detail={data} offline={offline} />
+      <SpotPage key={spotId} detail={data} offline={offline || error !== null} />
     </Screen>
   );
 }

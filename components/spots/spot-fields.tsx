@@ -44,7 +44,7 @@ export function SpotFields({ photos }: { photos?: ReactNode }): ReactNode {
         name="description"
         label="Description"
         aside="Optional"
-        placeholder="The view, the shelter, the best time to come"
+        placeholder="What makes it worth the walk?"
         multiline
         most={DESCRIPTION_MAX}
       />

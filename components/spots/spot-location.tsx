@@ -26,6 +26,16 @@ export function SpotLocation({
   const { lat, lng } = spot;
   return (
     <Card gap={0} style={styles.card}>
+      <Column style={styles.facts}>
+        <PlaceFact icon="location-outline" title={spot.address ?? coordinatesText(spot)} detail={way} />
+        {zoneName === null && (
+          <PlaceFact
+            icon="shield-outline"
+            title="No known restriction"
+            detail="Local law and signs still apply."
+          />
+        )}
+      </Column>
       <View style={styles.map}>
         <View aria-hidden style={styles.picture}>
           <MapView
@@ -38,23 +48,13 @@ export function SpotLocation({
         </View>
         <Touchable label="Show on the map" onPress={() => showOnMap(spot)} style={StyleSheet.absoluteFill} />
       </View>
-      <Column style={styles.facts}>
-        <PlaceFact icon="location-outline" title={spot.address ?? coordinatesText(spot)} detail={way} />
-        {zoneName === null && (
-          <PlaceFact
-            icon="shield-outline"
-            title="No known restriction"
-            detail="Local law and signs still apply."
-          />
-        )}
-      </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  map: { height: 136 },
+  map: { height: 150 },
   picture: { flex: 1, pointerEvents: 'none' },
   facts: { padding: SPACE.card },
 });

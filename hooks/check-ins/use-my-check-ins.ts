@@ -1,7 +1,8 @@
 import { useAdapters } from '@/contexts/adapters';
 import { useMember } from '@/contexts/member';
 import type { CheckIn } from '@/domain/check-ins/check-in';
-import { type CheckInCursor, readOwnCheckIn, readOwnCheckIns } from '@/services/check-ins';
+import { readOwnCheckIn, readOwnCheckIns } from '@/services/check-ins';
+import type { HistoryCursor } from '@/services/own-history';
 import type { Loaded } from '../data/loaded';
 import { useFetched } from '../data/use-fetched';
 import { type Paged, usePaged } from '../data/use-paged';
@@ -10,7 +11,7 @@ import { MY_CHECK_INS_KEY } from './use-recent-strains';
 export function useMyCheckIns(enabled: boolean): Paged<CheckIn> {
   const { connection } = useAdapters();
   const { me } = useMember();
-  return usePaged<CheckIn, CheckInCursor>(
+  return usePaged<CheckIn, HistoryCursor>(
     [...MY_CHECK_INS_KEY, 'history'],
     (after) => readOwnCheckIns(connection, me.id, after),
     { enabled, keepCopy: true },

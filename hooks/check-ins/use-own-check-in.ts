@@ -18,7 +18,7 @@ interface OwnCheckIn {
 export function useOwnCheckIn(): OwnCheckIn {
   const navigation = useNavigation();
   const { connection } = useAdapters();
-  const { me } = useMember();
+  const { me, cache } = useMember();
   const call = useCaller();
   const outdate = useOutdate();
 
@@ -32,6 +32,8 @@ export function useOwnCheckIn(): OwnCheckIn {
     if (!(await confirm({ title: 'Delete this check-in?', body, confirmLabel: 'Delete', destructive: true })))
       return;
     await call('deleteCheckIn', { checkInId: checkIn.id }).finally(() => outdate(...outdatedBy(checkIn)));
+    // A list that is not open now would keep it on the device, and show it offline.
+    void cache.forgetCopiesOf(checkIn.id);
     showToast({ tone: 'success', title: 'Check-in deleted' });
   }
 

@@ -5,6 +5,8 @@ import { Refusal } from '@/domain/refusal';
 import { formatDistance } from '@/services/locale';
 import { useDistanceTo, usePosition } from '../location/use-position';
 
+const AT_THE_SPOT_M = 5;
+
 /** Whether the member is near enough to post at a point, in words. */
 export function useRange(target: Point): { color: ColorName; text: string } {
   const { access, lost } = usePosition();
@@ -17,7 +19,7 @@ export function useRange(target: Point): { color: ColorName; text: string } {
       color: 'muted',
       text: lost ? 'No position yet. Posting tries again.' : 'Finding your position…',
     };
-  const away = `${formatDistance(distance)} away`;
+  const away = distance < AT_THE_SPOT_M ? "You're here" : `${formatDistance(distance)} away`;
   return distance <= RANGE_M
     ? { color: 'success', text: `${away} · in range` }
     : { color: 'gold', text: `${away} · get within ${formatDistance(RANGE_M)}` };

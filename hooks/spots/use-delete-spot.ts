@@ -16,7 +16,7 @@ function costText({ state }: SpotReward, held: Reward): string {
 
 /** Returns a function that asks, deletes one of the member's spots, and resolves to whether it is gone. */
 export function useDeleteSpot(): (spot: Pick<MySpot, 'id' | 'name' | 'reward'>) => Promise<boolean> {
-  const { me } = useMember();
+  const { me, cache } = useMember();
   const call = useCaller();
   const spotChanged = useSpotChanged();
 
@@ -30,6 +30,7 @@ export function useDeleteSpot(): (spot: Pick<MySpot, 'id' | 'name' | 'reward'>) 
     if (!agreed) return false;
     try {
       await call('deleteSpot', { spotId: id });
+      void cache.forgetCopiesOf(id);
       showToast({ tone: 'success', title: 'Spot deleted' });
       return true;
     } catch (error) {

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
-import type { ScreenProps } from '@/constants/routes';
 import { point } from '@/domain/fields';
 import type { Point } from '@/domain/geo/point';
+import { inRange } from '@/domain/geo/presence';
 import { spotForm } from '@/domain/spots/contract';
-import { usePosition } from '../location/use-position';
 
 const newSpotForm = z.extend(spotForm, { pin: point });
 
@@ -18,26 +17,22 @@ interface PinnedForm {
   movePin(to: Point): void;
 }
 
-/** The pin is where the route says, as after a long press; else where a draft left it; else at `start`. */
-export function useNewSpotForm({ route, navigation }: ScreenProps<'AddSpot'>, start: Point): PinnedForm {
+/** The pin begins at `start`. A restored draft keeps its own pin, unless that is somewhere else entirely. */
+export function useNewSpotForm(start: Point): PinnedForm {
   const [first] = useState({ lat: start.lat, lng: start.lng });
+  const [moved, setMoved] = useState(false);
   const form = useForm<NewSpotForm>({
     resolver: zodResolver(newSpotForm),
     defaultValues: { name: '', description: '', pin: first },
   });
   const drafted = useWatch({ control: form.control, name: 'pin' });
-  const pin = point.safeParse(route.params).data ?? drafted;
 
-  function movePin({ lat, lng }: Point): void {
-    navigation.setParams({ lat, lng });
-    form.setValue('pin', { lat, lng });
-  }
-
-  // Opened before the first fix, `start` is only a guess.
-  const leaveGuess = useEffectEvent(
-    (fix: Point) => pin.lat === first.lat && pin.lng === first.lng && movePin(fix),
-  );
-  useEffect(() => usePosition.subscribe(({ fix }, before) => fix && !before.fix && leaveGuess(fix)), []);
-
-  return { form, pin, movePin };
+  return {
+    form,
+    pin: moved || inRange(drafted, first) ? drafted : first,
+    movePin({ lat, lng }) {
+      setMoved(true);
+      form.setValue('pin', { lat, lng });
+    },
+  };
 }

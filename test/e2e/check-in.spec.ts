@@ -11,6 +11,7 @@ test('acceptance check 3: a spot 300 m away is refused, and the form keeps what 
   world,
 }) => {
   const [member, spot] = await Promise.all([world.member(), world.spot()]);
+  await world.db.users.doc(member.id).update({ goalItemId: 'sunflower' });
   const page = await open({ as: member, at: offsetBy(spot, 300, 0), path: `/spot/${spot.id}` });
   await button(page, 'Check in').click();
   await expect(page.getByText('300 m away · get within 200 m')).toBeVisible();
@@ -25,7 +26,7 @@ test('acceptance check 3: a spot 300 m away is refused, and the form keeps what 
   await standAt(page, offsetBy(spot, 150, 0));
   await expect(page.getByText('150 m away · in range')).toBeVisible();
   await button(page, 'Post check-in').click();
-  await expect(page.getByText(REWARD)).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: REWARD })).toContainText('Sunflower');
   expect(await find(world.db.checkIns.where('userId', '==', member.id))).toMatchObject([
     { note: '<b>Nearly</b> there', strainId: 'bluedream', visibility: 'friends', lat: spot.lat },
   ]);

@@ -28,7 +28,7 @@ test('a spot', async ({ open, world }) => {
   await capture(page, 'spot-rate');
   await button(page, 'Close').click();
 
-  await button(page, 'Show on the map').evaluate((map) => map.scrollIntoView());
+  await page.getByText(/^Added by/).evaluate((credit) => credit.scrollIntoView());
   await capture(page, 'spot-check-ins');
 });
 
