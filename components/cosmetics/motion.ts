@@ -44,7 +44,7 @@ function course(motion: Motion): CSSStyle<ViewStyle> {
         },
       };
     case 'twinkle':
-      return { animationName: { '0%, 100%': { opacity: 1 }, '50%': { opacity: 0.15 } } };
+      return { animationName: { '0%, 100%': { opacity: 1 }, '50%': { opacity: 0.35 } } };
     case 'flicker':
       return {
         animationName: { '0%, 60%, 66%, 74%, 80%, 100%': { opacity: 1 }, '63%, 77%': { opacity: 0.25 } },

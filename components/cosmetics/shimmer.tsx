@@ -1,16 +1,20 @@
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useOnScreen } from '@/hooks/store/use-on-screen';
 
 /** A streak of light that crosses its parent now and then. */
-export function Shimmer(): ReactNode {
+export function Shimmer({ borderRadius }: Pick<ViewStyle, 'borderRadius'>): ReactNode {
   const view = useRef<View>(null);
   const moves = !useReducedMotion();
   const onScreen = useOnScreen(view, moves);
   if (!moves) return null;
   return (
-    <View ref={view} collapsable={false} style={StyleSheet.absoluteFill}>
+    <View
+      ref={view}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, { borderRadius, overflow: 'hidden' }]}
+    >
       <Animated.View style={[animated.sweep, { animationPlayState: onScreen ? 'running' : 'paused' }]}>
         <View style={styles.streak} />
       </Animated.View>

@@ -14,7 +14,7 @@ import { NAME_STYLES, type NameStyle } from './name-styles';
 import { Shimmer } from './shimmer';
 
 /** The steps of a gradient. Small text needs fewer to look smooth. */
-const BANDS = { label: 5, strong: 5, title: 12, headline: 16 };
+const BANDS = { label: 4, strong: 4, title: 12, headline: 16 };
 
 interface Props {
   person: Appearance;
@@ -28,11 +28,13 @@ function inGradient(name: string, inks: string[], most: number): ReactNode {
   const bands = nameBands(name, most);
   if (inks.length < 2 || bands.length < 2) return name;
   const stops = inks.map((_, index) => index / (inks.length - 1));
-  return bands.map((band, index) => (
+  const spans = bands.slice(0, -1).map((band, index) => (
     <Span key={index} style={{ color: interpolateColor(index / (bands.length - 1), stops, inks) }}>
       {band}
     </Span>
   ));
+  // The last band takes the colour of the text around it.
+  return [spans, bands.at(-1)];
 }
 
 interface LetteringProps extends Required<Omit<Props, 'person'>> {
@@ -68,7 +70,7 @@ const Lettering = memo(function Lettering({ name, look, variant, animated }: Let
           animated={animated}
           style={{ width: fontSize, height: fontSize }}
         />
-        {animated && shimmers && <Shimmer />}
+        {animated && shimmers && <Shimmer borderRadius={plate?.borderRadius} />}
       </View>
     </View>
   );
@@ -87,5 +89,5 @@ export function StyledName({ person, variant = 'strong', animated = false }: Pro
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 2, flexShrink: 1, maxWidth: '100%' },
   letters: { flexShrink: 1, letterSpacing: 0, paddingHorizontal: 2 },
-  plate: { borderWidth: 1, top: -1, paddingHorizontal: 6, overflow: 'hidden' },
+  plate: { borderWidth: 1, top: -1, paddingHorizontal: 6 },
 });

@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { useAdapters } from '@/contexts/adapters';
 import { useMember } from '@/contexts/member';
 import type { LedgerEntry } from '@/domain/rewards/ledger';
-import { type LedgerCursor, readLedgerPage } from '@/services/ledger';
+import { readLedgerPage } from '@/services/ledger';
+import type { HistoryCursor } from '@/services/own-history';
 import { type Paged, usePaged } from '../data/use-paged';
 
 const LEDGER_KEY = ['ledger'];
@@ -13,7 +14,7 @@ export function useLedger(): Paged<LedgerEntry> {
   const { me, cache } = useMember();
   const ledger = usePaged(
     LEDGER_KEY,
-    (after: LedgerCursor | null) => readLedgerPage(connection, me.id, after),
+    (after: HistoryCursor | null) => readLedgerPage(connection, me.id, after),
     { keepCopy: true },
   );
   useEffect(() => {
