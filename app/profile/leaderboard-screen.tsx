@@ -83,7 +83,7 @@ export function LeaderboardScreen(): ReactNode {
             </WhenLoaded>
             {rows.data && (
               <Text variant="small" color="muted" centred>
-                {"Your XP is live. Everyone else's updates hourly."}
+                {"Your XP is live. Others' XP follows hourly."}
                 {board === 'weekly' && `\nNext week starts ${formatDateTime(weekStart(now) + WEEK)}.`}
               </Text>
             )}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '@/constants/tokens';
 import type { Profile } from '@/domain/accounts/user';
 import { rankTitle, xpText } from '@/domain/rewards/ranks';
 import { Avatar } from '../cosmetics/avatar';
@@ -19,7 +18,7 @@ interface Props {
 
 export function LeaderboardRow({ person, position, xp, detail }: Props): ReactNode {
   return (
-    <Row gap={SPACE.gap} style={styles.row}>
+    <Row gap={14} style={styles.row}>
       <Text variant="label" color="muted" centred style={[styles.figure, styles.position]}>
         {position?.toLocaleString('en') ?? '–'}
       </Text>
@@ -38,7 +37,7 @@ export function LeaderboardRow({ person, position, xp, detail }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10 },
+  row: { paddingVertical: 11 },
   figure: { fontVariant: ['tabular-nums'] },
   position: { minWidth: 28 },
 });

@@ -88,11 +88,11 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     marginTop: -SPACE.wide,
-    paddingLeft: SPACE.gap,
+    paddingLeft: SPACE.card,
     pointerEvents: 'box-none',
   },
   ring: { padding: RING, borderRadius: RADIUS.pill },
   rank: { alignItems: 'flex-end' },
   shrink: { flexShrink: 1 },
-  names: { marginTop: SPACE.gap },
+  names: { marginTop: SPACE.card },
 });
