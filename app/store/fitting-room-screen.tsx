@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ProfileHeader } from '@/components/profile/profile-header';
 import { BalanceButton } from '@/components/store/balance-button';
 import { BoughtSheet } from '@/components/store/bought-sheet';

@@ -1,6 +1,6 @@
 import type { Drawing, Marks } from '../drawing';
 import { across, down, globe, slant } from '../paint';
-import { band, ring } from '../parts/band';
+import { band } from '../parts/band';
 import { CLOUD } from '../parts/land';
 import { goldStar, sparkle } from '../parts/light';
 import { ringedPlanet } from '../parts/planet';
