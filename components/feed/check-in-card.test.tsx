@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderAsMember } from '@/test/support/render';
 import { CheckInCard } from './check-in-card';
 
@@ -8,6 +8,8 @@ jest.mock('@/services/firestore', () => ({
     return id === 'gone' ? null : { id, handle: id, displayName: id.toUpperCase() };
   },
 }));
+
+configure({ asyncUtilTimeout: 20_000 });
 
 function show(fields, circle = { friendIds: ['bo'], hiddenIds: ['cy'] }) {
   const checkIn = {

@@ -9,6 +9,7 @@ import {
   getFirestore,
   orderBy,
   query,
+  setLogLevel,
   where,
 } from 'firebase/firestore/lite';
 import { LOOPBACK } from '@/dev/ports';
@@ -22,6 +23,7 @@ import { read } from '@/functions/core/reads';
 import { setUpWorld } from '../support/world';
 
 const world = setUpWorld();
+setLogLevel('silent');
 
 const NOTE = 'A note to give the check-in away';
 const BIRTH_DATE = '1987-11-23';
