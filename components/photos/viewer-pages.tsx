@@ -1,15 +1,13 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
-import type { SharedValue } from 'react-native-reanimated';
+import { memo, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { type SharedValue, useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type GalleryProps, type GalleryRefType } from 'react-native-zoom-toolkit';
-import type { Picture } from '@/domain/photos/photo';
+import { useShallow } from 'zustand/react/shallow';
 import { contained, type Size } from '@/domain/photos/sizes';
-import { closeViewer, turnViewerTo } from '@/hooks/photos/viewer';
+import { closeViewer, noteZoomOn, turnViewerTo, useViewer } from '@/hooks/photos/viewer';
 import { PhotoImage } from './photo-image';
 
 interface Props {
-  photos: Picture[];
-  index: number;
   frame: Size;
   /** How far the photo has been dragged down, in points. */
   pull: SharedValue<number>;
@@ -19,49 +17,70 @@ interface Props {
 const MOST_ZOOM = 4;
 const CLOSING = { pull: 110, speed: 900 };
 
-/** The photos themselves: swipe, pinch, double-tap, and drag down to close. */
-export function ViewerPages({ photos, index, frame, pull, onTap }: Props): ReactNode {
+function currentIndex(): number {
+  const { photos, currentId } = useViewer.getState();
+  return photos.findIndex(({ id }) => id === currentId);
+}
+
+function Page({ id, frame }: { id: string; frame: Size }): ReactNode {
+  const photo = useViewer(({ photos }) => photos.find((each) => each.id === id));
+  const zoomed = useViewer(({ zoomedId }) => zoomedId === id);
+  if (!photo) return null;
+  const size = contained(photo, frame);
+  return <PhotoImage zoomable picture={photo} box={zoomed ? photo : size} style={size} />;
+}
+
+/**
+ * The photos themselves: swipe, pinch, double-tap, and drag down to close. The gallery loses its zoom whenever
+ * it is drawn again, so nothing but a change of frame or of the list of photos may cause that.
+ */
+export const ViewerPages = memo(function ViewerPages({ frame, pull, onTap }: Props): ReactNode {
+  const ids = useViewer(useShallow(({ photos }) => photos.map(({ id }) => id)));
+  const [initialIndex] = useState(currentIndex);
   const gallery = useRef<GalleryRefType>(null);
-  const swipedTo = useRef(index);
-  const [zoomedIndex, setZoomedIndex] = useState<number>();
+  const shownIndex = useRef(initialIndex);
 
   useEffect(() => {
-    if (index !== swipedTo.current) gallery.current?.setIndex(index);
-  }, [index]);
-
-  const onIndexChange = useCallback((to: number) => {
-    swipedTo.current = to;
-    turnViewerTo(to);
+    const follow = (): void => {
+      const index = currentIndex();
+      if (index < 0 || index === shownIndex.current) return;
+      shownIndex.current = index;
+      gallery.current?.setIndex(index);
+    };
+    return useViewer.subscribe(follow);
   }, []);
 
+  const onIndexChange = useCallback((index: number) => {
+    shownIndex.current = index;
+    turnViewerTo(index);
+  }, []);
+
+  // With Reduce Motion the gallery never reports the release, so a long enough drag closes at once.
+  const still = useReducedMotion();
   const onVerticalPull = useCallback<NonNullable<GalleryProps['onVerticalPull']>>(
     ({ translateY, velocityY, released }) => {
       'worklet';
-      pull.set(Math.max(0, translateY));
-      if (released && (translateY > CLOSING.pull || velocityY > CLOSING.speed)) scheduleOnRN(closeViewer);
+      if (!still) pull.set(Math.max(0, translateY));
+      if ((released || still) && (translateY > CLOSING.pull || velocityY > CLOSING.speed))
+        scheduleOnRN(closeViewer);
     },
-    [pull],
+    [pull, still],
   );
-
-  const renderItem = (photo: Picture, place: number): ReactElement => {
-    const size = contained(photo, frame);
-    return <PhotoImage zoomable picture={photo} box={place === zoomedIndex ? photo : size} style={size} />;
-  };
 
   return (
     <Gallery
       ref={gallery}
-      data={photos}
-      keyExtractor={({ id }) => id}
-      renderItem={renderItem}
-      initialIndex={index}
+      data={ids}
+      keyExtractor={(id) => id}
+      renderItem={(id) => <Page id={id} frame={frame} />}
+      initialIndex={initialIndex}
       windowSize={3}
       gap={16}
       maxScale={MOST_ZOOM}
       onTap={onTap}
       onIndexChange={onIndexChange}
-      onZoomBegin={setZoomedIndex}
+      onZoomBegin={noteZoomOn}
       onVerticalPull={onVerticalPull}
     />
   );
-}
+});

@@ -59,7 +59,7 @@ function OpenViewer({ photos, photo }: { photos: ViewedPhoto[]; photo: ViewedPho
     >
       <StatusBar style="light" />
       <Animated.View style={[StyleSheet.absoluteFill, styles.ground, ground]} />
-      {frame && <ViewerPages photos={photos} index={index} frame={frame} pull={pull} onTap={onTap} />}
+      {frame && <ViewerPages frame={frame} pull={pull} onTap={onTap} />}
       <Animated.View style={[styles.top, { top: insets.top + SPACE.gap }, controls, bare && styles.hidden]}>
         <IconButton kind="onMedia" icon="close" label="Close the photo" onPress={closeViewer} />
         {photos.length > 1 && (

@@ -41,7 +41,7 @@ export function useSignedInId(): string | null | undefined {
 
   // Firebase checks a stored sign-in before it reports it, which on a dead signal takes up to a minute.
   useEffect(() => {
-    const assume = (id: string | null): void => setUserId((known) => (known === undefined ? id : known));
+    const assume = (id?: string): void => setUserId((known) => (known === undefined ? id : known));
     const timer = setTimeout(() => lastHolder().then(assume, showFailure), PATIENCE_MS);
     return () => clearTimeout(timer);
   }, []);

@@ -10,13 +10,22 @@ interface Viewer {
   /** In the order in which they were opened: a vote never moves a photo under the finger. Empty while closed. */
   photos: ViewedPhoto[];
   currentId: string | null;
+  /** The last photo to be zoomed into, which is drawn from its largest file. */
+  zoomedId?: string;
   deletedIds: string[];
   /** The list that hands over further pages. */
   sourceId: string | null;
   hasMore: boolean;
 }
 
-const CLOSED: Viewer = { photos: [], currentId: null, deletedIds: [], sourceId: null, hasMore: false };
+const CLOSED: Viewer = {
+  photos: [],
+  currentId: null,
+  zoomedId: undefined,
+  deletedIds: [],
+  sourceId: null,
+  hasMore: false,
+};
 /** The next page is asked for this many photos before the end. */
 const LOOK_AHEAD = 4;
 
@@ -36,6 +45,10 @@ export function closeViewer(): void {
 
 export function turnViewerTo(index: number): void {
   useViewer.setState(({ photos, currentId }) => ({ currentId: photos[index]?.id ?? currentId }));
+}
+
+export function noteZoomOn(index: number): void {
+  useViewer.setState(({ photos }) => ({ zoomedId: photos[index]?.id }));
 }
 
 export function amendViewed(id: string, changes: Partial<ViewedPhoto>): void {

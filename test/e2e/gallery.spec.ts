@@ -17,6 +17,18 @@ async function drag(page, [fromX, fromY], [toX, toY]) {
   await page.mouse.up();
 }
 
+async function spreadFingers(page, [x, y]) {
+  const input = await page.context().newCDPSession(page);
+  for (let gap = 30; gap <= 130; gap += 10) {
+    const touchPoints = [-gap, gap].map((offset, id) => ({ id, x: x + offset, y }));
+    await input.send('Input.dispatchTouchEvent', {
+      type: gap === 30 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 const viewerOf = (page) => page.getByRole('dialog', { name: 'Photo viewer' });
 const filesDrawn = (scope) => scope.locator('img[src*="/media/"]');
 
@@ -45,6 +57,21 @@ test('a Helpful vote changes the cover, and taking it back changes it again', as
   await expect.poll(coverId).toBe(spot.cover.id);
 });
 
+test('without Reduce Motion, a drag up springs back and a drag down closes the viewer on release', async ({
+  open,
+  world,
+}) => {
+  const [member, spot] = await Promise.all([world.member(), world.spot()]);
+  const page = await open({ as: member, path: `/spot/${spot.id}/photos`, reducedMotion: 'no-preference' });
+  await page.getByRole('button', { name: /^Photo by/ }).click();
+  const top = async () => Math.round((await filesDrawn(viewerOf(page)).boundingBox()).y);
+  const resting = await top();
+  await drag(page, [195, 440], [195, 380]);
+  await expect.poll(top).toBe(resting);
+  await drag(page, [195, 320], [195, 600]);
+  await expect(viewerOf(page)).toBeHidden();
+});
+
 test('the viewer swipes, zooms, turns past the first page and closes with a drag', async ({
   open,
   world,
@@ -66,6 +93,11 @@ test('the viewer swipes, zooms, turns past the first page and closes with a drag
   await expect(viewer.getByText(/^2 of /)).toBeVisible();
   await expect(filesDrawn(viewer)).toHaveCount(3);
 
+  await drag(page, [195, 200], [195, 440]);
+  await expect(viewer).toBeHidden();
+
+  await button(page, 'View 2').click();
+  await expect(filesDrawn(viewer)).toHaveCount(3);
   await drag(page, [340, 300], [40, 300]);
   await expect(viewer.getByText('View 3')).toBeVisible();
   for (let place = 4; place <= 26; place++) {
@@ -77,10 +109,19 @@ test('the viewer swipes, zooms, turns past the first page and closes with a drag
     Math.round((await viewer.getByRole('img', { name: 'View 26' }).last().boundingBox()).width);
   await page.mouse.dblclick(195, 300);
   await expect.poll(width).toBe(4 * 390);
+  await expect
+    .poll(() =>
+      filesDrawn(viewer)
+        .last()
+        .evaluate((image) => image.naturalWidth),
+    )
+    .toBeGreaterThan(1080);
+  expect(await width()).toBe(4 * 390);
   await button(page, 'Previous photo').click();
   await expect.poll(width).toBe(390);
-  await drag(page, [195, 200], [195, 440]);
-  await expect(viewer).toBeHidden();
+  await button(page, 'Next photo').click();
+  await spreadFingers(page, [195, 300]);
+  await expect.poll(width).toBeGreaterThan(1.5 * 390);
 });
 
 test('My photos leads to the spot, and a photo there is captioned and deleted with its files', async ({
