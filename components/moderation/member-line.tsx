@@ -17,7 +17,7 @@ export function MemberLine({ person, detail, children }: Props): ReactNode {
     <Row gap={SPACE.gap}>
       <Avatar person={person} size={40} />
       <Column grow gap={0}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label">
           {person.displayName}{' '}
           <Text variant="small" color="muted">
             @{person.handle}

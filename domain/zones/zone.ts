@@ -5,7 +5,7 @@ import type { Point } from '../geo/point';
 import type { Millis } from '../time';
 
 export const ZONE_SOURCES = ['moderator', 'community'] as const;
-export type ZoneSource = (typeof ZONE_SOURCES)[number];
+type ZoneSource = (typeof ZONE_SOURCES)[number];
 export const SOURCE_NAMES: Record<ZoneSource, string> = { moderator: 'Moderator', community: 'Community' };
 
 export const ZONE_NAME_MAX = 80;

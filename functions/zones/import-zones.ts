@@ -17,7 +17,7 @@ import { forecast, together } from './spots-under';
 import { movesOf, storeZones, type ZoneChange, zoneOf, ZONES_A_BATCH } from './store-zones';
 
 /** What a file asks for: each zone as it should be, or null for one that has left the file. */
-export interface ImportPlan {
+interface ImportPlan {
   id: string;
   name: string;
   bufferM: number;
@@ -27,7 +27,7 @@ export interface ImportPlan {
   missing: number;
 }
 
-export interface ImportOutcome extends SpotEffect {
+interface ImportOutcome extends SpotEffect {
   added: number;
   updated: number;
   unchanged: number;

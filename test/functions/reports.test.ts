@@ -114,7 +114,8 @@ test('a forgotten member leaves no trace as author, reporter or moderator, and t
   await moderator.call('decideCase', { ...warn, targetId: leaver.id });
 
   await world.db.users.doc(leaver.id).delete();
-  for (const _ of [1, 2]) await forgetMember(await world.server(), leaver.id);
+  await forgetMember(await world.server(), leaver.id);
+  await forgetMember(await world.server(), leaver.id);
   await moderator.call('decideCase', {
     targetType: 'spot',
     targetId: spot.id,

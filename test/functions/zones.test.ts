@@ -85,7 +85,8 @@ describe('drawn zones', () => {
     expect(await outcomeOf(save(square, { zoneId: 'missing' }))).toBe('not-found');
 
     const requestId = randomUUID();
-    for (const _ of [1, 2]) await save(square, { requestId });
+    await save(square, { requestId });
+    await save(square, { requestId });
     expect(await find(world.db.restrictedZones)).toHaveLength(1);
   });
 
