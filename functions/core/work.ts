@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import type {
-  DocumentData,
-  DocumentReference,
-  FieldValue,
-  Query,
-  Transaction,
+import {
+  type DocumentData,
+  type DocumentReference,
+  type FieldValue,
+  GrpcStatus,
+  type Query,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import { appearanceOf, statusOf, type User } from '@/domain/accounts/user';
 import type { Millis } from '@/domain/time';
@@ -19,6 +20,13 @@ interface OpenAccount {
 }
 
 const MOST_ATTEMPTS = 12;
+
+/** A read that follows a lost conflict finds its transaction closed. The SDK tries again only after `ABORTED`. */
+function rethrowAsConflict(error: unknown): never {
+  if (error instanceof Error && error.message.includes('Transaction is invalid or closed'))
+    Object.assign(error, { code: GrpcStatus.ABORTED });
+  throw error;
+}
 
 /**
  * One transaction. Writes wait until the work is done, so steps from different areas can read and write in
@@ -43,7 +51,7 @@ export class Work {
     return server.firestore.runTransaction(
       async (transaction) => {
         const work = new Work(server, transaction);
-        const result = await steps(work);
+        const result = await steps(work).catch(rethrowAsConflict);
         await work.saveAccounts();
         work.writes.forEach((write) => write());
         return result;
