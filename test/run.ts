@@ -16,9 +16,16 @@ runStack(async () => {
     return 0;
   }
 
-  await run('jest', ['--selectProjects', 'logic', 'ios', 'android']);
+  await run('jest', [
+    '--selectProjects',
+    'logic',
+    'ios',
+    'android',
+    '--testPathIgnorePatterns',
+    '<rootDir>/test/',
+  ]);
   await Promise.all([startFreshBackend(), serveExportedApp()]);
-  await run('jest', ['--selectProjects', 'server']);
+  await run('jest', ['--roots', '<rootDir>/test']);
   await run('playwright', ['test', '--project', 'screens', '--project', 'journeys']);
   await requireDeclaredIndexes();
   await requireRuleCoverage();

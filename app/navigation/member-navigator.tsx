@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactNode } from 'react';
+import { UnderViewer } from '@/components/photos/under-viewer';
 import type { Routes } from '@/constants/routes';
 import { useFollowPosition } from '@/hooks/location/use-position';
 import { AREAS, SCREENS } from './areas';
@@ -23,17 +24,19 @@ export const MemberNavigator = memo(function MemberNavigator(): ReactNode {
       documentTitle={{ enabled: false }}
     >
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={Tabs} />
-          {SCREENS.map(([name, { screen, rises }]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              getComponent={screen}
-              options={rises ? { animation: 'slide_from_bottom' } : undefined}
-            />
-          ))}
-        </Stack.Navigator>
+        <UnderViewer>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {SCREENS.map(([name, { screen, rises }]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={screen}
+                options={rises ? { animation: 'slide_from_bottom' } : undefined}
+              />
+            ))}
+          </Stack.Navigator>
+        </UnderViewer>
         {AREAS.map(({ Resident }, index) => Resident && <Resident key={index} />)}
       </BottomSheetModalProvider>
     </NavigationContainer>

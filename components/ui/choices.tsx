@@ -77,7 +77,7 @@ export function ChipChoice<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS.pill },
-  segment: { flex: 1, padding: 3 },
+  segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
   pill: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.pill, paddingHorizontal: SPACE.tight },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.small },
 });

@@ -6,7 +6,7 @@ import type { ServerDeps } from '@/functions/core/server';
 import { PROJECT_ID } from '../ports';
 import { emptyProject } from '../server/empty-project';
 import { seedCheckIns } from './check-ins';
-import { seedFriends } from './friends';
+import { readOldNotices, seedFriends } from './friends';
 import { seedMembers } from './members';
 import { seedPhotos } from './photos';
 import { seedReports } from './reports';
@@ -42,5 +42,6 @@ export async function seed(deps: ServerDeps): Promise<void> {
   for (const step of [seedCheckIns, seedPhotos, catchUp, seedStore, seedReports]) await step(stage);
   stage.now = stage.today;
   await catchUp(stage);
+  await readOldNotices(stage);
   await server.firestore.doc(SEEDED).set(stage.start);
 }
