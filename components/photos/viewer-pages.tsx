@@ -67,6 +67,12 @@ export const ViewerPages = memo(function ViewerPages({ frame, pull, onTap }: Pro
     [pull, still],
   );
 
+  // A drag that starts too slowly to have a direction counts as a pan instead of a pull.
+  const onPanEnd = useCallback<NonNullable<GalleryProps['onPanEnd']>>(({ translationX, translationY }) => {
+    const downwards = translationY > Math.max(CLOSING.pull, Math.abs(translationX));
+    if (downwards && gallery.current?.getState().scale === 1) closeViewer();
+  }, []);
+
   return (
     <Gallery
       ref={gallery}
@@ -81,6 +87,7 @@ export const ViewerPages = memo(function ViewerPages({ frame, pull, onTap }: Pro
       onIndexChange={onIndexChange}
       onZoomBegin={noteZoomOn}
       onVerticalPull={onVerticalPull}
+      onPanEnd={onPanEnd}
     />
   );
 });

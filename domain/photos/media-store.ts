@@ -5,7 +5,7 @@ export interface MediaFile {
   height: number;
 }
 
-export interface StoredMedia {
+interface StoredMedia {
   url: string;
   width: number;
   height: number;

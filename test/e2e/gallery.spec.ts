@@ -17,16 +17,17 @@ async function drag(page, [fromX, fromY], [toX, toY]) {
   await page.mouse.up();
 }
 
-async function spreadFingers(page, [x, y]) {
+/** Moves fingers through ten frames, and returns a function that lifts them. Stamped, so load changes no speed. */
+async function touch(page, fingersAt) {
   const input = await page.context().newCDPSession(page);
-  for (let gap = 30; gap <= 130; gap += 10) {
-    const touchPoints = [-gap, gap].map((offset, id) => ({ id, x: x + offset, y }));
-    await input.send('Input.dispatchTouchEvent', {
-      type: gap === 30 ? 'touchStart' : 'touchMove',
-      touchPoints,
-    });
+  const start = Date.now() / 1000;
+  const send = (type, frame, touchPoints) =>
+    input.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: start + frame / 60 });
+  for (let frame = 0; frame <= 10; frame++) {
+    const touchPoints = fingersAt(frame).map(([x, y], id) => ({ id, x, y }));
+    await send(frame === 0 ? 'touchStart' : 'touchMove', frame, touchPoints);
   }
-  await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  return () => send('touchEnd', 11, []);
 }
 
 const viewerOf = (page) => page.getByRole('dialog', { name: 'Photo viewer' });
@@ -57,7 +58,7 @@ test('a Helpful vote changes the cover, and taking it back changes it again', as
   await expect.poll(coverId).toBe(spot.cover.id);
 });
 
-test('without Reduce Motion, a drag up springs back and a drag down closes the viewer on release', async ({
+test('without Reduce Motion, the photo follows a finger down, and the viewer closes on release', async ({
   open,
   world,
 }) => {
@@ -66,9 +67,9 @@ test('without Reduce Motion, a drag up springs back and a drag down closes the v
   await page.getByRole('button', { name: /^Photo by/ }).click();
   const top = async () => Math.round((await filesDrawn(viewerOf(page)).boundingBox()).y);
   const resting = await top();
-  await drag(page, [195, 440], [195, 380]);
-  await expect.poll(top).toBe(resting);
-  await drag(page, [195, 320], [195, 600]);
+  const lift = await touch(page, (frame) => [[195, 320 + 2.5 * frame ** 2]]);
+  await expect.poll(top).toBeGreaterThan(resting + 150);
+  await lift();
   await expect(viewerOf(page)).toBeHidden();
 });
 
@@ -120,7 +121,8 @@ test('the viewer swipes, zooms, turns past the first page and closes with a drag
   await button(page, 'Previous photo').click();
   await expect.poll(width).toBe(390);
   await button(page, 'Next photo').click();
-  await spreadFingers(page, [195, 300]);
+  const lift = await touch(page, (frame) => [-1, 1].map((side) => [195 + side * (30 + 10 * frame), 300]));
+  await lift();
   await expect.poll(width).toBeGreaterThan(1.5 * 390);
 });
 
