@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     borderWidth: 2,
   },
-  label: { fontSize: 11, width: 84, textAlign: 'center' },
+  label: { fontSize: 11, marginHorizontal: -10, textAlign: 'center' },
 });

@@ -127,7 +127,7 @@ test('every tab and screen draws the sample world, in a build with no media stor
     Profile: 'Edit profile',
   };
   const screens = {
-    Search: [undefined, /./],
+    Search: [undefined, 'Where to?'],
     Spot: [aSpot, spot.name],
     AddSpot: [position, /Photos are unavailable/],
     EditSpot: [aSpot, 'Category'],
@@ -154,7 +154,7 @@ test('every tab and screen draws the sample world, in a build with no media stor
     Case: [{ caseId: openCase.id }, /Underage/],
     Zones: [undefined, zone.name],
     NewZone: [{ ...position, zoom: 16 }, /zone/i],
-    ZoneEditor: [{ zoneId: zone.id }, /./],
+    ZoneEditor: [{ zoneId: zone.id }, zone.name],
   };
   expect(Object.keys(screens).sort()).toEqual(SCREENS.map(([name]) => name).sort());
 
