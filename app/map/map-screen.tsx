@@ -86,6 +86,7 @@ export function MapScreen(): ReactNode {
         />
       )}
       <MapHeader
+        view={viewport?.bounds}
         spots={markers}
         found={place?.name}
         sheets={sheets}

@@ -11,7 +11,7 @@ import type { Cluster } from '@/domain/map/markers';
 import type { ZoneShape } from '@/domain/zones/zone';
 import { ClusterBubble, clusterLabel } from './cluster-bubble';
 import { GOOGLE_STYLES } from './google-style';
-import { HANDLE_IMAGES, PIN_IMAGES, pinLabel, PLACE_IMAGE, POSITION_IMAGE, POSITION_LABEL } from './pin-art';
+import { HANDLE_IMAGES, PIN_IMAGES, pinLabel, POSITION_IMAGE, POSITION_LABEL } from './pin-art';
 import { regionBetween, toLatLng, toNativeCamera, toPoint, toViewport } from './region';
 
 const CENTRED = { x: 0.5, y: 0.5 };
@@ -27,9 +27,9 @@ const Zone = memo(function Zone({ zone }: { zone: ZoneShape }): ReactNode {
     <Polygon
       coordinates={outline}
       holes={holes}
-      fillColor={tint(danger, 0.2)}
+      fillColor={tint(danger, 0.12)}
       strokeColor={danger}
-      strokeWidth={1.5}
+      strokeWidth={1}
     />
   );
 });
@@ -66,7 +66,7 @@ export function GoogleMap({
   place,
   ...on
 }: MapViewProps): ReactNode {
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   const { width } = useWindowDimensions();
   const reducedMotion = useReducedMotion();
   const map = useRef<MapView>(null);
@@ -119,8 +119,7 @@ export function GoogleMap({
       {place && (
         <Marker
           coordinate={toLatLng(place)}
-          image={PLACE_IMAGE}
-          anchor={CENTRED}
+          pinColor={colors.primary}
           title={place.name}
           accessibilityLabel={place.name}
         />

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { offsetBy } from '@/domain/geo/point';
-import { usePosition } from '@/hooks/location/use-position';
+import { useFollowPosition, usePosition } from '@/hooks/location/use-position';
 import { renderAsMember } from '@/test/support/render';
 import { LocationNotice } from './location-notice';
 import { NearRow } from './near-row';
@@ -15,11 +15,29 @@ test.each([
   [{ access: 'unasked', fix: null, lost: false }, 'The map starts in Berlin.', 'Turn on'],
 ])('%j says "%s" and offers "%s"', async (position, message, action) => {
   const [settings, findMe] = [jest.spyOn(Linking, 'openSettings').mockReset().mockResolvedValue(), jest.fn()];
-  usePosition.setState(position);
+  usePosition.setState({ access: 'unasked' });
   renderAsMember(<LocationNotice onFindMe={findMe} />);
-  await screen.findByText(message);
+  await screen.findByText(/Berlin/);
+
+  act(() => usePosition.setState(position));
+  expect(screen.getByText(message)).toBeTruthy();
   fireEvent.press(screen.getByRole('button', { name: action }));
   expect(action === 'Open settings' ? settings : findMe).toHaveBeenCalledTimes(1);
+});
+
+test('a position from before the app was left is dropped when no new one comes', async () => {
+  const location = {
+    access: async () => 'precise',
+    current: () => Promise.reject(new Error('No signal')),
+    watch: async () => jest.fn(),
+  };
+  function Following() {
+    useFollowPosition();
+    return null;
+  }
+  usePosition.setState({ access: 'precise', fix, lost: false });
+  renderAsMember(<Following />, { adapters: { location } });
+  await waitFor(() => expect(usePosition.getState()).toMatchObject({ fix: null, lost: true }));
 });
 
 test('a row offers Check in only in range, and only on a precise position', async () => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/tokens';
+import { type Bounds, contains } from '@/domain/geo/bounds';
 import type { Loaded } from '@/hooks/data/loaded';
 import { usePosition } from '@/hooks/location/use-position';
 import type { MapSheetState } from '@/hooks/map/use-map-sheet';
@@ -15,6 +16,7 @@ import { SearchBar } from './search-bar';
 import { ZonePill } from './zone-pill';
 
 interface Props extends Pick<ViewProps, 'onLayout'> {
+  view?: Bounds;
   spots: Loaded<unknown>;
   sheets: MapSheetState;
   /** The name of the search result in view. */
@@ -23,7 +25,7 @@ interface Props extends Pick<ViewProps, 'onLayout'> {
 }
 
 /** What floats over the top of the map. Banners make way while a sheet takes up its foot. */
-export function MapHeader({ spots, sheets, found, onSearch, onLayout }: Props): ReactNode {
+export function MapHeader({ view, spots, sheets, found, onSearch, onLayout }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   // An approximate position can be kilometres off, which says nothing about a zone.
   const standingAt = usePosition(({ access, fix }) => (access === 'precise' ? fix : null));
@@ -35,7 +37,11 @@ export function MapHeader({ spots, sheets, found, onSearch, onLayout }: Props): 
       </Column>
       <Row style={styles.status}>
         {standingAt && (
-          <ZonePill at={standingAt} onZonePress={(zone) => sheets.open({ kind: 'zone', zone })} />
+          <ZonePill
+            at={standingAt}
+            outOfView={view !== undefined && !contains(view, standingAt)}
+            onZonePress={(zone) => sheets.open({ kind: 'zone', zone })}
+          />
         )}
         {spots.offline && (
           <Row style={styles.offline}>

@@ -36,7 +36,7 @@ function NearList({
   const groups = beyond ? [{ title: 'Nearest beyond', pins: [beyond] }] : nearList(pins, from, order);
   const listed = groups.flatMap((group) => group.pins);
   const coverOf = useCovers(listed);
-  const reach = formatDistance(NEARBY_M);
+  const reach = formatDistance(NEARBY_M).replace('.0 ', ' ');
 
   return (
     <>

@@ -22,7 +22,6 @@ export const HANDLE_IMAGES: Record<'pin' | 'corner', ImageRequireSource> = {
   corner: require('@/assets/pins/corner.png'),
 };
 
-export const PLACE_IMAGE = HANDLE_IMAGES.corner;
 export const POSITION_IMAGE: ImageRequireSource = require('@/assets/pins/position.png');
 export const POSITION_LABEL = 'Your position';
 

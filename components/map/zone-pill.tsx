@@ -8,13 +8,20 @@ import { MapPill } from './map-pill';
 function explain(): void {
   showToast({
     tone: 'info',
-    title: 'No restricted zone is mapped here',
+    title: 'No restricted zone is mapped where you stand',
     detail: 'The map may be incomplete. Local law and signs still apply.',
   });
 }
 
+interface Props {
+  at: Point;
+  /** The map shows somewhere else, which the pill must not seem to speak of. */
+  outOfView: boolean;
+  onZonePress(zone: ZoneShape): void;
+}
+
 /** Whether the member stands in a restricted zone. */
-export function ZonePill({ at, onZonePress }: { at: Point; onZonePress(zone: ZoneShape): void }): ReactNode {
+export function ZonePill({ at, outOfView, onZonePress }: Props): ReactNode {
   const { data: zone, error, retry } = useZoneHere(at);
   if (zone)
     return (
@@ -28,7 +35,13 @@ export function ZonePill({ at, onZonePress }: { at: Point; onZonePress(zone: Zon
     );
   if (zone === null)
     return (
-      <MapPill icon="information-circle" iconColor="primary" title="No known restriction" onPress={explain} />
+      <MapPill
+        icon="information-circle"
+        iconColor="primary"
+        title="No known restriction"
+        detail={outOfView ? "Where you're standing" : undefined}
+        onPress={explain}
+      />
     );
   if (error)
     return <MapPill icon="warning" iconColor="gold" title="Zones couldn't be loaded" onPress={retry} />;

@@ -7,10 +7,10 @@ import {
   HANDLE_IMAGES,
   PIN_IMAGES,
   pinLabel,
-  PLACE_IMAGE,
   POSITION_IMAGE,
   POSITION_LABEL,
 } from '@/components/map/pin-art';
+import { Icon } from '@/components/ui/icon';
 import { PIN_SIZES } from '@/constants/pin-sizes';
 import { DURATION } from '@/constants/tokens';
 import type { Camera, MapViewProps } from '@/contexts/map-view';
@@ -106,8 +106,8 @@ export function LibreMap({
             </LibreMarker>
           )}
           {place && (
-            <LibreMarker map={map} at={place} label={place.name} anchor="center" layer={0}>
-              <Image source={PLACE_IMAGE} style={PIN_SIZES.corner} />
+            <LibreMarker map={map} at={place} label={place.name} anchor="bottom" layer={0}>
+              <Icon name="location" size={40} color="primary" />
             </LibreMarker>
           )}
           {pins?.map((pin) => {

@@ -1,4 +1,4 @@
-export type Units = 'metric' | 'imperial';
+type Units = 'metric' | 'imperial';
 
 const METRES_PER_MILE = 1609.344;
 const FEET_PER_METRE = 3.28084;

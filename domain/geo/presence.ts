@@ -4,7 +4,7 @@ import { distanceM, type Fix, type Point } from './point';
 
 /** How near a member must be to check in at a spot or to add one. */
 export const RANGE_M = 200;
-export const MAX_SPEED_KMH = 300;
+const MAX_SPEED_KMH = 300;
 
 export const locationRefusals = {
   'restricted-zone': "Smoking isn't allowed here.",
@@ -19,7 +19,7 @@ export interface Sighting extends Point {
   at: Millis;
 }
 
-export type PresenceProblem =
+type PresenceProblem =
   | { code: 'restricted-zone'; zone: ZoneShape }
   | { code: 'too-far'; distanceM: number }
   | { code: 'implausible-location' };

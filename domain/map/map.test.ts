@@ -9,7 +9,7 @@ import { nearList } from './near-list';
 import { loadNearby, NEARBY_M } from './nearby';
 import { asPin } from './pin';
 import { centreShowing, screenOffset } from './projection';
-import { tileReader } from './tiles';
+import { pieceTogether, tileReader } from './tiles';
 import { loadView } from './view';
 
 const HERE = { lat: 50.78, lng: 6.08 };
@@ -112,6 +112,21 @@ test('Near me finds every spot within its reach, or else the very nearest', asyn
     }),
     FEW_RUNS,
   );
+});
+
+test('the one leaf on an offline device serves Near me, also in the north, and a view at any zoom', async () => {
+  const pin = pinAt('a', { lat: 69.65, lng: 18.96 });
+  const [[leafId, leaf]] = tilesFromSpots([{ ...pin, status: 'visible' }]);
+  const near = await loadNearby(
+    pin,
+    CATEGORIES,
+    tileReader(async (id) => (id === leafId ? leaf : null)),
+  );
+  expect(near.pins).toEqual([pin]);
+
+  const read = tileReader(async (id) => pieceTogether(id, [leaf, null, leaf]));
+  for (const view of [boundsAround(pin, 50_000), { south: -90, north: 90, west: -180, east: 180 }])
+    expect((await loadView(view, CATEGORIES, read)).pins).toEqual([pin]);
 });
 
 test('the list groups by walk, or puts the best first and the unrated last', () => {

@@ -7,7 +7,7 @@ import type { Pin } from './pin';
 export const NEAR_ORDERS = { nearest: 'Nearest', best: 'Best rated' } as const;
 export type NearOrder = keyof typeof NEAR_ORDERS;
 
-export interface NearGroup {
+interface NearGroup {
   title: string;
   pins: Pin[];
 }

@@ -1,13 +1,16 @@
 import { type Bounds, boundsAround } from '../geo/bounds';
+import { cellsCovering, finestLength } from '../geo/cells';
 import { distanceM, type Point } from '../geo/point';
 import type { Category } from '../spots/spot';
 import type { Pin } from './pin';
-import type { Crowd, ReadTile } from './tiles';
-import { firstCells, narrow } from './view';
+import { type Crowd, LEAF_LENGTH, type ReadTile } from './tiles';
+import { narrow } from './view';
 
 /** About as far as anyone walks to a spot. */
 export const NEARBY_M = 3000;
 
+/** Leaves are what the map has put on the device. Only near the poles are they too narrow to start from. */
+const MOST_LEAVES = 24;
 const WORLD: Bounds = { south: -90, north: 90, west: -180, east: 180 };
 
 export interface Nearby {
@@ -30,7 +33,8 @@ export async function pinsAround(
     });
     return (await Promise.all(found)).flat();
   }
-  return (await open(firstCells(area))).filter((pin) => distanceM(centre, pin) <= NEARBY_M);
+  const first = cellsCovering(area, finestLength(area, LEAF_LENGTH, MOST_LEAVES));
+  return (await open(first)).filter((pin) => distanceM(centre, pin) <= NEARBY_M);
 }
 
 /** No spot of the crowd can be nearer than this. */

@@ -1,4 +1,5 @@
 import type { Bounds } from '../geo/bounds';
+import { geohashOf } from '../geo/cells';
 import type { Point } from '../geo/point';
 import { CATEGORIES } from '../spots/spot';
 import { type PackedPin, packPin, type Pin, unpackPin } from './pin';
@@ -47,6 +48,14 @@ export function unpackTile(stored: MapTile | null): Tile {
   if (!stored) return { pins: [], crowds: [] };
   const [pins, crowds] = JSON.parse(stored.packed) as [PackedPin[], Crowd[]];
   return { pins: pins.map(unpackPin), crowds };
+}
+
+/** Stands in for a tile that cannot be had, with the pins of its cell that tiles of other sizes hold. */
+export function pieceTogether(id: string, others: (MapTile | null)[]): MapTile | null {
+  const pins = others
+    .flatMap((other) => unpackTile(other).pins)
+    .filter((pin) => id === tileId('') || geohashOf(pin, id.length) === id);
+  return packTile({ pins: [...new Map(pins.map((pin) => [pin.id, pin])).values()], crowds: [] });
 }
 
 export type ReadTile = (cell: string) => Promise<Tile>;

@@ -6,11 +6,6 @@ import { crowdSize, LEAF_LENGTH, mergeTiles, MOST_SINGLE_PINS, type ReadTile, ty
 const FIRST_READS = 9;
 const READ_BUDGET = 16;
 
-/** The finest few cells that cover an area. */
-export function firstCells(area: Bounds): string[] {
-  return cellsCovering(area, finestLength(area, LEAF_LENGTH, FIRST_READS));
-}
-
 /** The part of a tile that is in a view and of some categories. */
 export function narrow({ pins, crowds }: Tile, view: Bounds, categories: readonly Category[]): Tile {
   return {
@@ -30,7 +25,7 @@ export function narrow({ pins, crowds }: Tile, view: Bounds, categories: readonl
  */
 export async function loadView(view: Bounds, categories: readonly Category[], read: ReadTile): Promise<Tile> {
   let seen: Tile = { pins: [], crowds: [] };
-  let cells = firstCells(view);
+  let cells = cellsCovering(view, finestLength(view, LEAF_LENGTH, FIRST_READS));
   let reads = 0;
   while (cells.length > 0) {
     const opened = new Set(cells);

@@ -63,7 +63,11 @@ export function useFollowPosition(): void {
 
   useEffect(() => {
     if (!granted || !inFront) return;
-    locate(location).catch(markLost);
+    // A position from before the app was left may be far behind by now, so it goes unless a new one comes.
+    const earlier = usePosition.getState().fix;
+    locate(location).catch(() =>
+      usePosition.setState(({ fix }) => (fix === earlier ? { fix: null, lost: true } : {})),
+    );
     const watching = location.watch(found).catch(markLost);
     return () => void watching.then((stop) => stop?.());
   }, [location, granted, inFront]);

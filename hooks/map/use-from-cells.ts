@@ -35,12 +35,14 @@ export function useFreshCellsOnFocus(): void {
 
 /**
  * Something worked out from documents that are filed by geohash: `load` says which to read. Copies on the
- * device paint first and stand in when offline. Outdate `[collection]` to read the cells afresh.
+ * device paint first and stand in when offline. Outdate `[collection]` to read the cells afresh. Offline,
+ * `standIn` can make up for a cell without a copy from those with one.
  */
 export function useFromCells<Cell, T>(
   collection: string,
   subject: QueryKey | null,
   load: (read: ReadCell<Cell>) => Promise<T>,
+  standIn?: (id: string, others: (Cell | null)[]) => Cell | null,
 ): FromCells<T> {
   const { connection } = useAdapters();
   const { queries, copies } = useMember().cache;
@@ -56,22 +58,34 @@ export function useFromCells<Cell, T>(
       },
     });
 
+  const fresh = useFetched([collection, 'fresh', subject], () => load(fetchCell), options);
+
+  async function allCopies(): Promise<(Cell | null)[]> {
+    const own = (await copies.entries()).filter(([key]) => key.startsWith(`${collection}/`));
+    return own.map(([, copy]) => JSON.parse(copy || 'null') as Cell | null);
+  }
+
   async function loadCopies(): Promise<{ value: T; complete: boolean; subject: string }> {
     let complete = true;
+    let others: Promise<(Cell | null)[]> | undefined;
     const value = await load(async (id) => {
       const copy = await copies.getItem(`${collection}/${id}`);
       complete &&= copy !== null;
+      if (copy === null && standIn && fresh.offline) return standIn(id, await (others ??= allCopies()));
       return JSON.parse(copy ?? 'null') as Cell | null;
     });
     return { value, complete, subject: JSON.stringify(subject) };
   }
 
-  const fresh = useFetched([collection, 'fresh', subject], () => load(fetchCell), options);
   // Worked out again once fresh cells are in, so that it holds the picture still during the next move.
-  const { data: copied } = useFetched([collection, 'copied', subject, fresh.data !== undefined], loadCopies, {
-    ...options,
-    placeholderData: keepPreviousData,
-  });
+  const { data: copied } = useFetched(
+    [collection, 'copied', subject, fresh.data !== undefined, fresh.offline],
+    loadCopies,
+    {
+      ...options,
+      placeholderData: keepPreviousData,
+    },
+  );
 
   if (subject === null) return { ...fresh, data: undefined, complete: false };
   if (fresh.data !== undefined) return { ...fresh, complete: true };

@@ -4,14 +4,15 @@ import type { TabRoutes } from '@/constants/routes';
 import type { Camera } from '@/contexts/map-view';
 import { boundsAround } from '@/domain/geo/bounds';
 import { distanceM } from '@/domain/geo/point';
+import { screenOffset } from '@/domain/map/projection';
 import { ZOOMS } from '@/domain/map/zooms';
 import { usePosition } from '../location/use-position';
 import { useLiveTiles } from './use-live-tiles';
 import type { MapCamera } from './use-map-camera';
 import { useStartCamera } from './use-start-camera';
 
-/** A map that has moved less than this has not been touched. */
-const UNTOUCHED_M = 30;
+/** A map that has moved fewer points than this has not been touched. */
+const UNTOUCHED = 30;
 
 /**
  * Takes the map to wherever its route says, and to the first fix if that comes late. Returns where the map
@@ -47,8 +48,9 @@ export function useMapDestination(
   }, [params, ready]);
 
   const followFirstFix = useEffectEvent(() => {
-    const untouched = opening && camera.viewport && distanceM(opening, camera.viewport) < UNTOUCHED_M;
-    if (start && !asked && untouched && distanceM(opening, start) > 0) camera.moveTo(start);
+    if (asked || !start || !opening || !camera.viewport) return;
+    const { x, y } = screenOffset(opening, camera.viewport, opening.zoom);
+    if (Math.hypot(x, y) < UNTOUCHED && distanceM(opening, start) > 0) camera.moveTo(start);
   });
   const mapReady = camera.viewport !== null;
   useEffect(() => {

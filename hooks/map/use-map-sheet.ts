@@ -10,10 +10,10 @@ import type { MapCamera } from './use-map-camera';
 import type { Selection } from './use-selected-pin';
 
 /** What a member wants their position for. */
-export type Purpose = 'centre' | 'nearMe';
+type Purpose = 'centre' | 'nearMe';
 
 /** The one sheet that lies over the map. */
-export type MapSheet =
+type MapSheet =
   | { kind: 'primer'; purpose: Purpose }
   | { kind: 'nearMe'; from: Point }
   | { kind: 'zone'; zone: ZoneShape }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { Viewport } from '@/contexts/map-view';
 import { type Markers, markersFor } from '@/domain/map/markers';
 import type { Pin } from '@/domain/map/pin';
-import { type MapTile, type Tile, tileReader } from '@/domain/map/tiles';
+import { type MapTile, pieceTogether, type Tile, tileReader } from '@/domain/map/tiles';
 import { loadView } from '@/domain/map/view';
 import type { Category } from '@/domain/spots/spot';
 import type { Loaded } from '../data/loaded';
@@ -20,6 +20,7 @@ export function useMarkers(
     MAP_TILES,
     viewport && ['view', viewport.bounds, categories],
     async (read) => viewport && loadView(viewport.bounds, categories, tileReader(read)),
+    pieceTogether,
   );
   const zoom = Math.round(viewport?.zoom ?? 0);
   const data = useMemo(

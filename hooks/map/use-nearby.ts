@@ -2,7 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import type { Point } from '@/domain/geo/point';
 import { loadNearby, type Nearby } from '@/domain/map/nearby';
 import type { Pin } from '@/domain/map/pin';
-import { type MapTile, tileReader } from '@/domain/map/tiles';
+import { type MapTile, pieceTogether, tileReader } from '@/domain/map/tiles';
 import type { Picture } from '@/domain/photos/photo';
 import type { Category } from '@/domain/spots/spot';
 import type { Loaded } from '../data/loaded';
@@ -16,6 +16,7 @@ export function useNearby(centre: Point | null, categories: readonly Category[])
     MAP_TILES,
     centre && ['nearby', centre.lat, centre.lng, categories],
     async (read) => centre && loadNearby(centre, categories, tileReader(read)),
+    pieceTogether,
   );
   // A gap in the device's copies is no proof that nothing is near.
   const trusted = nearby.complete || Boolean(nearby.data?.pins.length);

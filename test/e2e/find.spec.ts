@@ -3,6 +3,11 @@ import { offsetBy } from '@/domain/geo/point';
 import { button, expect, standAt, test } from '../support/journey';
 import { leaveLocationUnasked, SEARCH } from '../support/map';
 
+function untilOnMap(world, spot) {
+  const leaf = world.db.mapTiles.doc(spot.geohash.slice(0, 5));
+  return expect.poll(async () => (await leaf.get()).get('packed') ?? '').toContain(spot.id);
+}
+
 async function searchFor(page, query) {
   await button(page, SEARCH).click();
   await page.getByRole('textbox', { name: SEARCH }).fill(query);
@@ -27,8 +32,12 @@ test('acceptance check 11: with location denied, the map opens on the capital or
   const member = await world.member();
   const tag = randomUUID().slice(0, 8);
   const aside = [(world.here.lat - 51) * 50, (world.here.lng - 29) * 30];
-  await world.spot({ name: `Tejo ${tag}`, ...offsetBy({ lat: 38.72, lng: -9.13 }, ...aside) });
-  await world.spot({ name: `Leine ${tag}`, ...offsetBy({ lat: 51.534, lng: 9.932 }, ...aside) });
+  const tejo = await world.spot({ name: `Tejo ${tag}`, ...offsetBy({ lat: 38.72, lng: -9.13 }, ...aside) });
+  const leine = await world.spot({
+    name: `Leine ${tag}`,
+    ...offsetBy({ lat: 51.534, lng: 9.932 }, ...aside),
+  });
+  await Promise.all([tejo, leine].map((spot) => untilOnMap(world, spot)));
   const page = await open({ as: member, at: null, locale: 'en-PT' });
 
   await expect(page.getByText('The map starts in Lisbon.')).toBeVisible();
@@ -69,13 +78,14 @@ test('Near me lists by distance or rating, follows the filter, and leads to a ch
   open,
   world,
 }) => {
-  const [member, , lookout] = await Promise.all([
+  const [member, , lookout, meadow] = await Promise.all([
     world.member(),
     world.spot({ name: 'Heron Bench', ...offsetBy(world.here, 80, 0) }),
     world.spot({ name: 'Kite Lookout', category: 'viewpoint', ...offsetBy(world.here, -640, 0) }),
     world.spot({ name: 'Far Meadow', category: 'park', ...offsetBy(world.here, 0, 3500) }),
   ]);
   await member.call('rateSpot', { spotId: lookout.id, stars: 5 });
+  await untilOnMap(world, meadow);
   const page = await open({ as: member, at: world.here });
   const list = page.getByRole('dialog', { name: 'Near me' });
   const rows = list.getByRole('button', { name: /walk$/ });
@@ -145,10 +155,16 @@ test('spots come and go while the map is open, and offline it keeps what it has'
   await page.getByRole('button', { name: 'Heron Bench, Bench, not rated yet' }).click();
   await expectAboveSheet(page, 'Heron Bench, Bench');
 
-  await standAt(page, offsetBy(world.here, 50_000, 0));
+  await button(page, 'Close').click();
+  await page.locator('canvas').focus();
+  for (let step = 0; step < 7; step++) await page.keyboard.press('-');
+  await expect(button(page, 'Zoom in to see restricted zones')).toBeVisible();
+
+  await standAt(page, offsetBy(world.here, 500_000, 0));
   await expect(button(page, "Zones couldn't be loaded")).toBeVisible();
+  await expect(button(page, 'Heron Bench, Bench')).toBeVisible();
   await page.context().setOffline(false);
-  await expect(button(page, 'No known restriction')).toBeVisible();
+  await expect(button(page, "No known restriction Where you're standing")).toBeVisible();
   await expect(page.getByText('Offline', { exact: true })).toBeHidden();
 });
 
