@@ -79,7 +79,12 @@ export function libreStyle(scheme: Scheme, zones: ZoneShape[]): StyleSpecificati
       },
     },
     layers: [
-      { id: 'sea', type: 'background', paint: { 'background-color': paint.water } },
+      // Close up, the coarse coastline would put harbour towns in the sea.
+      {
+        id: 'sea',
+        type: 'background',
+        paint: { 'background-color': ['step', ['zoom'], paint.water, 12, paint.land] },
+      },
       { id: 'land', type: 'fill', source: 'world', paint: { 'fill-color': paint.land } },
       {
         id: 'borders',
