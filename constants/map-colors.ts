@@ -15,13 +15,13 @@ const light = {
 export const MAP_COLORS: Record<Scheme, typeof light> = {
   light,
   dark: {
-    land: '#131217',
-    green: '#15251C',
-    wood: '#122D1E',
-    water: '#10273B',
-    building: '#1D1B23',
-    road: '#302E39',
-    roadEdge: '#0C0B0F',
-    label: '#A3A0AE',
+    land: '#24222B',
+    green: '#21372B',
+    wood: '#1D3F2B',
+    water: '#1A3852',
+    building: '#2D2A36',
+    road: '#413E4D',
+    roadEdge: '#1B1A21',
+    label: '#BDBAC8',
   },
 };

@@ -12,11 +12,7 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
-/** An area can add routes that only it opens. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
-export interface ExtraRoutes {}
-
-export type Routes = Pick<ExtraRoutes, keyof ExtraRoutes> & {
+export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   Search: { near?: Point } | undefined;
@@ -49,7 +45,11 @@ export type Routes = Pick<ExtraRoutes, keyof ExtraRoutes> & {
   DeleteAccount: undefined;
 
   Moderation: undefined;
+  Case: { caseId: string };
+  ReportMember: undefined;
   Zones: undefined;
+  NewZone: (Point & { zoom: number }) | undefined;
+  ZoneEditor: { zoneId: string };
 };
 
 export type RouteName = keyof Routes;

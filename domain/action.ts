@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 import type { Spending } from './quotas';
 
 /**
@@ -11,7 +11,7 @@ import type { Spending } from './quotas';
  */
 export type Access = 'signedIn' | 'owner' | 'member' | 'contributor' | 'moderator';
 
-export interface Contract<Level extends Access, Schema extends z.ZodMiniType, Result> {
+export interface Contract<Level extends Access, Schema extends z.ZodTypeAny, Result> {
   access: Level;
   input: Schema;
   spends?(input: z.output<Schema>): Spending;
@@ -20,7 +20,7 @@ export interface Contract<Level extends Access, Schema extends z.ZodMiniType, Re
 }
 
 /** Declares an action: `action('member', schema).returns<Result>()`. One without a result returns null. */
-export function action<Level extends Access, Schema extends z.ZodMiniType>(
+export function action<Level extends Access, Schema extends z.ZodTypeAny>(
   access: Level,
   input: Schema,
   spends?: (input: z.output<Schema>) => Spending,

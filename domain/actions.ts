@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 import { accountActions } from './accounts/contract';
 import { achievementActions } from './achievements/contract';
 import { checkInActions } from './check-ins/contract';

@@ -1,27 +1,28 @@
-import * as z from 'zod/mini';
+// Metro cannot shake Zod 4, whose locales and compiler would add half a megabyte to the app.
+import { z } from 'zod/v3';
 import { textLength, tidyLine, tidyParagraphs } from './text';
 
-type TextField = z.ZodMiniString<string>;
+type TextField = z.ZodType<string>;
 
-export const id = z.string().check(z.regex(/^[A-Za-z0-9][\w-]{0,299}$/, 'That id is not valid.'));
+export const id = z.string().regex(/^[A-Za-z0-9][\w-]{0,299}$/, 'That id is not valid.');
 
 /** Repeating a call with the same request id returns the first result instead of acting again. */
-export const requestId = z.uuid();
+export const requestId = z.string().uuid();
 
 export const point = z.object({
-  lat: z.number().check(z.gte(-90), z.lte(90)),
-  lng: z.number().check(z.gte(-180), z.lte(180)),
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
 });
 
-export const fix = z.extend(point, { accuracyM: z.number().check(z.gte(0)), mocked: z.boolean() });
+export const fix = point.extend({ accuracyM: z.number().finite().min(0), mocked: z.boolean() });
 
 function text(tidy: (typed: string) => string, min: number, max: number): TextField {
   const tooShort = min === 1 ? 'This cannot be empty.' : `Use at least ${min} characters.`;
-  return z.string().check(
-    z.overwrite(tidy),
-    z.refine((value) => textLength(value) >= min, tooShort),
-    z.refine((value) => textLength(value) <= max, `Use at most ${max} characters.`),
-  );
+  return z
+    .string()
+    .transform(tidy)
+    .refine((value) => textLength(value) >= min, tooShort)
+    .refine((value) => textLength(value) <= max, `Use at most ${max} characters.`);
 }
 
 export function line(min: number, max: number): TextField {

@@ -1,7 +1,7 @@
 import { type Millis, utcDay } from './time';
 
 /** How much one member may do in one UTC day. */
-export const DAILY_QUOTAS = {
+const DAILY_QUOTAS = {
   checkIns: 60,
   spots: 10,
   photos: 100,

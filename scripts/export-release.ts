@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { RELEASE_BUNDLING } from './release-bundling';
 
-export const RELEASE_FOLDER = 'dist';
+const RELEASE_FOLDER = 'dist';
 
 /** Exports the release entry as a store build would bundle it, and returns the phone bundles' paths. */
 export function exportRelease(

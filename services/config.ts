@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import type { FirebaseOptions } from 'firebase/app';
 
 /** What app.config.ts takes from the environment. */
-export interface AppConfig {
+interface AppConfig {
   firebase?: FirebaseOptions;
   contactEmail?: string;
 }

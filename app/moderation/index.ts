@@ -4,13 +4,6 @@ import { CaseScreen } from './case-screen';
 import { ConsoleScreen } from './console-screen';
 import { ReportMemberScreen } from './report-member-screen';
 
-declare module '@/constants/routes' {
-  interface ExtraRoutes {
-    Case: { caseId: string };
-    ReportMember: undefined;
-  }
-}
-
 export const moderation: AppArea = {
   screens: {
     Moderation: { screen: () => ConsoleScreen, path: 'moderation' },

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { HandleField } from '@/components/moderation/handle-field';
@@ -9,11 +8,12 @@ import type { ScreenProps } from '@/constants/routes';
 import { memberReportForm } from '@/domain/moderation/contract';
 import { useAction } from '@/hooks/data/use-action';
 import { useRequestId } from '@/hooks/data/use-request-id';
+import { resolverFor } from '@/hooks/form-resolver';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 
 export function ReportMemberScreen({ navigation }: ScreenProps<'ReportMember'>): ReactNode {
   const form = useForm({
-    resolver: zodResolver(memberReportForm),
+    resolver: resolverFor(memberReportForm),
     defaultValues: { handle: '', reason: undefined, comment: '' },
     mode: 'onTouched',
   });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { PostingNotice } from '@/components/accounts/posting-notice';
@@ -18,6 +17,7 @@ import { tidyLine } from '@/domain/text';
 import { useIsOnline } from '@/hooks/data/loaded';
 import { useAction } from '@/hooks/data/use-action';
 import { showToast } from '@/hooks/feedback/toast';
+import { resolverFor } from '@/hooks/form-resolver';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
@@ -25,7 +25,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const online = useIsOnline();
   const [uploading, setUploading] = useState(false);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(editProfileForm),
+    resolver: resolverFor(editProfileForm),
     defaultValues: { displayName: me.displayName, avatarUrl: me.avatarUrl },
     mode: 'onTouched',
   });

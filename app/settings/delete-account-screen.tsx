@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Points } from '@/components/settings/points';
@@ -10,6 +9,7 @@ import { passwordForm } from '@/domain/accounts/fields';
 import { DELETION_GRACE, GRACE_DAYS } from '@/domain/privacy/contract';
 import { useSignInDetails } from '@/hooks/accounts/use-sign-in-details';
 import { confirm } from '@/hooks/feedback/confirm';
+import { resolverFor } from '@/hooks/form-resolver';
 import { useDeleteAccount } from '@/hooks/privacy/use-delete-account';
 import { useNow } from '@/hooks/use-now';
 import { formatDate } from '@/services/locale';
@@ -19,7 +19,7 @@ export function DeleteAccountScreen(): ReactNode {
   const erasedOn = formatDate(useNow() + DELETION_GRACE);
   const deletion = useDeleteAccount();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(passwordForm),
+    resolver: resolverFor(passwordForm),
     defaultValues: { password: '' },
   });
 

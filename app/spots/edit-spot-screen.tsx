@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { PostingFooter } from '@/components/check-ins/posting-footer';
@@ -13,6 +12,7 @@ import { WhenLoaded } from '@/components/ui/when-loaded';
 import type { ScreenProps } from '@/constants/routes';
 import { type SpotDetail, type SpotForm, spotForm } from '@/domain/spots/contract';
 import { useAction } from '@/hooks/data/use-action';
+import { resolverFor } from '@/hooks/form-resolver';
 import { useSpot } from '@/hooks/spots/use-spot';
 import { useSpotChanged } from '@/hooks/spots/use-spot-changed';
 import { useEditorExit } from '@/hooks/use-editor-exit';
@@ -21,7 +21,7 @@ const HEADER = <BackHeader title="Edit spot" />;
 
 function Editor({ spot }: Pick<SpotDetail, 'spot'>): ReactNode {
   const form = useForm<SpotForm>({
-    resolver: zodResolver(spotForm),
+    resolver: resolverFor(spotForm),
     // The device's copy paints first, and the server's answer then fills the fields that are untouched.
     values: { name: spot.name, category: spot.category, description: spot.description ?? '' },
     resetOptions: { keepDirtyValues: true },

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { AvatarPicker } from '@/components/photos/avatar-picker';
@@ -15,13 +14,14 @@ import { Refusal } from '@/domain/refusal';
 import { useAgeGate, utcOffsetAt } from '@/hooks/accounts/use-age-gate';
 import { useCreateProfile, useHandleIsFree } from '@/hooks/accounts/use-profile-setup';
 import { useSignOut } from '@/hooks/accounts/use-sign-in';
+import { resolverFor } from '@/hooks/form-resolver';
 import { useUploads } from '@/hooks/photos/use-uploads';
 
 export function ProfileSetupScreen(): ReactNode {
   // After a restart the age gate's answer is gone, so this screen asks again.
   const { birthDate } = useAgeGate();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(profileForm),
+    resolver: resolverFor(profileForm),
     defaultValues: { handle: '', displayName: '', birthDate: birthDate ?? '' },
     mode: 'onTouched',
   });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
@@ -8,12 +7,13 @@ import { Text } from '@/components/ui/text';
 import { EmailField } from '@/components/welcome/credential-fields';
 import { resetForm } from '@/domain/accounts/fields';
 import { useResetPassword } from '@/hooks/accounts/use-sign-in';
+import { resolverFor } from '@/hooks/form-resolver';
 import type { VisitorScreenProps } from './routes';
 
 export function ResetPasswordScreen({ route }: VisitorScreenProps<'ResetPassword'>): ReactNode {
   const reset = useResetPassword();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(resetForm),
+    resolver: resolverFor(resetForm),
     defaultValues: route.params,
   });
   const submit = handleSubmit(({ email }) => reset.mutate(email));

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
@@ -12,6 +11,7 @@ import { ARTICLES } from '@/constants/articles';
 import { PASSWORD_MIN, signInForm, signUpForm } from '@/domain/accounts/fields';
 import { isUnreachable } from '@/domain/refusal';
 import { useEnter } from '@/hooks/accounts/use-sign-in';
+import { resolverFor } from '@/hooks/form-resolver';
 import type { VisitorScreenProps } from './routes';
 
 const MODES = { signUp: 'Create account', signIn: 'Sign in' };
@@ -21,7 +21,7 @@ export function SignInScreen({ navigation }: VisitorScreenProps<'SignIn'>): Reac
   const isNew = mode === 'signUp';
   const enter = useEnter();
   const { control, handleSubmit, getValues, clearErrors, setFocus } = useForm({
-    resolver: zodResolver(isNew ? signUpForm : signInForm),
+    resolver: resolverFor(isNew ? signUpForm : signInForm),
     defaultValues: { email: '', password: '' },
   });
   const submit = handleSubmit((credentials) => enter.mutate({ by: mode, credentials }));

@@ -1,14 +1,6 @@
-import type { Camera } from '@/contexts/map-view';
 import type { AppArea } from '../navigation/area';
 import { NewZoneScreen, ZoneEditorScreen } from './zone-editor-screen';
 import { ZonesScreen } from './zones-screen';
-
-declare module '@/constants/routes' {
-  interface ExtraRoutes {
-    NewZone: Camera | undefined;
-    ZoneEditor: { zoneId: string };
-  }
-}
 
 export const zones: AppArea = {
   screens: {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { explanationForm } from '@/domain/moderation/contract';
 import { EXPLANATION_MAX } from '@/domain/moderation/verdicts';
 import { useRequestId } from '@/hooks/data/use-request-id';
+import { resolverFor } from '@/hooks/form-resolver';
 import { useFormDraft } from '@/hooks/photos/use-form-draft';
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
@@ -33,7 +33,7 @@ function withSuggestion(typed: string, suggestion: string): string {
 export function ExplanationForm(props: Props): ReactNode {
   const { draftKey, suggestions, internal, submitTitle, destructive, disabled, onSubmit } = props;
   const form = useForm({
-    resolver: zodResolver(explanationForm),
+    resolver: resolverFor(explanationForm),
     defaultValues: { reason: '' },
     mode: 'onChange',
   });

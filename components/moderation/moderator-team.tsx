@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useMember } from '@/contexts/member';
@@ -7,6 +6,7 @@ import { handleForm } from '@/domain/moderation/contract';
 import { useAction, useActionResult } from '@/hooks/data/use-action';
 import { confirm } from '@/hooks/feedback/confirm';
 import { showFailure, showToast } from '@/hooks/feedback/toast';
+import { resolverFor } from '@/hooks/form-resolver';
 import { CONSOLE_KEYS } from '@/hooks/moderation/use-console';
 import { Button } from '../ui/button';
 import { Card, Section } from '../ui/layout';
@@ -19,7 +19,7 @@ import { MemberLine } from './member-line';
 import { standingText } from './wording';
 
 function AppointSheet({ onClose }: { onClose(): void }): ReactNode {
-  const form = useForm({ resolver: zodResolver(handleForm), defaultValues: { handle: '' } });
+  const form = useForm({ resolver: resolverFor(handleForm), defaultValues: { handle: '' } });
   const appoint = useAction('setRole', {
     outdates: CONSOLE_KEYS,
     onSuccess(_, { handle }) {

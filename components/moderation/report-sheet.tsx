@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { type ReportForm, reportForm } from '@/domain/moderation/contract';
 import { TARGET_NAMES } from '@/domain/moderation/report';
 import { caseId } from '@/domain/moderation/report-case';
 import { useAction } from '@/hooks/data/use-action';
+import { resolverFor } from '@/hooks/form-resolver';
 import { closeReport, type Reportable, useReportSheet } from '@/hooks/moderation/report-sheet';
 import { useFormDraft } from '@/hooks/photos/use-form-draft';
 import { Sheet } from '../ui/sheet';
@@ -13,7 +13,7 @@ import { ReportThanks } from './report-thanks';
 
 function ReportSheet({ authorId, ...target }: Reportable): ReactNode {
   const form = useForm<ReportForm>({
-    resolver: zodResolver(reportForm),
+    resolver: resolverFor(reportForm),
     defaultValues: { comment: '' },
     mode: 'onChange',
   });

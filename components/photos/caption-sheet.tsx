@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { CAPTION_MAX, captionForm } from '@/domain/photos/fields';
 import type { Picture } from '@/domain/photos/photo';
 import { useAction } from '@/hooks/data/use-action';
+import { resolverFor } from '@/hooks/form-resolver';
 import { PHOTO_READS } from '@/hooks/photos/use-photo-actions';
 import { amendViewed } from '@/hooks/photos/viewer';
 import { Button } from '../ui/button';
@@ -20,7 +20,7 @@ interface Props {
 
 export function CaptionSheet({ photo, open, onClose }: Props): ReactNode {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(captionForm),
+    resolver: resolverFor(captionForm),
     defaultValues: { caption: photo.caption },
     mode: 'onChange',
   });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,6 +8,7 @@ import { polygonFrom, type Tool, withTool } from '@/domain/zones/drawing';
 import { outlineProblem } from '@/domain/zones/outline';
 import type { Zone } from '@/domain/zones/zone';
 import { useRequestId } from '@/hooks/data/use-request-id';
+import { resolverFor } from '@/hooks/form-resolver';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useDrawing } from '@/hooks/zones/use-drawing';
 import { Segmented } from '../ui/choices';
@@ -30,7 +30,7 @@ export function ZoneEditor({ title, camera, zone }: Props): ReactNode {
   const navigation = useNavigation();
   const board = useDrawing(zone?.polygon);
   const form = useForm<ZoneForm>({
-    resolver: zodResolver(zoneForm),
+    resolver: resolverFor(zoneForm),
     defaultValues: {
       name: zone?.name ?? '',
       source: zone?.source ?? 'moderator',

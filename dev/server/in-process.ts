@@ -7,7 +7,7 @@ import { runSweeps, runTriggers, watchedBy } from '@/functions/core/background';
 import { dispatch } from '@/functions/core/dispatch';
 import { openServer, type ServerDeps } from '@/functions/core/server';
 
-export interface Written extends Change<unknown> {
+interface Written extends Change<unknown> {
   collection: keyof Watched;
 }
 

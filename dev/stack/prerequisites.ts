@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { createServer } from 'node:net';
 import { sync as which } from 'which';
-import { Complaint } from '@/scripts/run-script';
+import { Complaint } from '../../scripts/run-script';
 
 const BROWSERS = [
   'chromium',

@@ -36,7 +36,7 @@ export function densify(path: Xy[], step: number): Xy[] {
 }
 
 /** The part of a convex shape where `height` is not negative, and the ends of the cut. */
-export function clip(corners: Xy[], height: (point: Xy) => number): { kept: Xy[]; cut: Xy[] } {
+function clip(corners: Xy[], height: (point: Xy) => number): { kept: Xy[]; cut: Xy[] } {
   const kept: Xy[] = [];
   const cut: Xy[] = [];
   for (const [from, to] of sidesOf(corners)) {

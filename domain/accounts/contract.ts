@@ -1,23 +1,28 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { action } from '../action';
 import { mediaUrl } from '../photos/fields';
 import { MINIMUM_AGE } from './age';
 import { displayName, handle, profileForm } from './fields';
 
-export const editProfileForm = z.object({ displayName, avatarUrl: z.nullable(mediaUrl) });
+export const editProfileForm = z.object({ displayName, avatarUrl: mediaUrl.nullable() });
 
 export const accountActions = {
   checkHandle: action('signedIn', z.object({ handle })).returns<{ available: boolean }>(),
   createProfile: action(
     'signedIn',
-    z.extend(profileForm, {
+    profileForm.extend({
       /** The device's time zone, so that a birthday begins at its own midnight. */
-      utcOffsetMinutes: z.nullish(z.int().check(z.gte(-12 * 60), z.lte(14 * 60))),
-      avatarUrl: z.nullish(mediaUrl),
+      utcOffsetMinutes: z
+        .number()
+        .int()
+        .min(-12 * 60)
+        .max(14 * 60)
+        .nullish(),
+      avatarUrl: mediaUrl.nullish(),
     }),
   ).returns(),
   /** What is left out stays as it is. A suspended member can only remove their avatar. */
-  editProfile: action('member', z.partial(editProfileForm)).returns(),
+  editProfile: action('member', editProfileForm.partial()).returns(),
 };
 
 export const accountRefusals = {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { line } from '../fields';
 import { tidyLine } from '../text';
 
@@ -18,32 +18,35 @@ export function handleKey(typed: string): string {
 
 export const handle = z
   .string()
-  .check(
-    z.overwrite(bareHandle),
-    z.regex(/^\w*$/, 'Use only the letters A–Z, digits and underscores.'),
-    z.minLength(HANDLE_LENGTH.min, `Use at least ${HANDLE_LENGTH.min} characters.`),
-    z.maxLength(HANDLE_LENGTH.max, `Use at most ${HANDLE_LENGTH.max} characters.`),
+  .transform(bareHandle)
+  .pipe(
+    z
+      .string()
+      .regex(/^\w*$/, 'Use only the letters A–Z, digits and underscores.')
+      .min(HANDLE_LENGTH.min, `Use at least ${HANDLE_LENGTH.min} characters.`)
+      .max(HANDLE_LENGTH.max, `Use at most ${HANDLE_LENGTH.max} characters.`),
   );
 
 export const displayName = line(1, DISPLAY_NAME_MAX);
 
-export const birthDate = z.iso
+export const birthDate = z
+  .string()
   .date('Enter your full date of birth.')
-  .check(z.refine((date) => date >= EARLIEST_BIRTH_DATE, 'Check the year.'));
+  .refine((date) => date >= EARLIEST_BIRTH_DATE, 'Check the year.');
 
-export const email = z.string().check(
-  z.overwrite((typed) => tidyLine(typed).toLowerCase()),
-  z.regex(z.regexes.unicodeEmail, 'Enter an e-mail address, like you@example.com.'),
-);
+export const email = z
+  .string()
+  .transform((typed) => tidyLine(typed).toLowerCase())
+  .pipe(z.string().regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an e-mail address, like you@example.com.'));
 
 export const signInForm = z.object({
   email,
-  password: z.string().check(z.minLength(1, 'Enter your password.')),
+  password: z.string().min(1, 'Enter your password.'),
 });
 
 export const signUpForm = z.object({
   email,
-  password: z.string().check(z.minLength(PASSWORD_MIN, `Use at least ${PASSWORD_MIN} characters.`)),
+  password: z.string().min(PASSWORD_MIN, `Use at least ${PASSWORD_MIN} characters.`),
 });
 
 export type Credentials = z.output<typeof signInForm>;
@@ -52,4 +55,4 @@ export const resetForm = z.object({ email });
 
 export const profileForm = z.object({ handle, displayName, birthDate });
 
-export const passwordForm = z.pick(signInForm, { password: true });
+export const passwordForm = signInForm.pick({ password: true });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { action } from '../action';
 import { fix, id, line, paragraphs, requestId } from '../fields';
 import { uploadedPhoto } from '../photos/fields';
@@ -17,12 +17,12 @@ export interface CheckInOutcome {
 }
 
 export const checkInForm = z.object({
-  strainId: z.nullish(id),
-  strainText: z.nullish(line(0, STRAIN_NAME_MAX)),
+  strainId: id.nullish(),
+  strainText: line(0, STRAIN_NAME_MAX).nullish(),
   form: z.enum(FORMS),
-  note: z.nullish(paragraphs(NOTE_MAX)),
+  note: paragraphs(NOTE_MAX).nullish(),
   visibility: z.enum(VISIBILITIES),
-  taggedUserIds: z.nullish(z.array(id).check(z.maxLength(MOST_TAGS, `Tag at most ${MOST_TAGS} friends.`))),
+  taggedUserIds: z.array(id).max(MOST_TAGS, `Tag at most ${MOST_TAGS} friends.`).nullish(),
 });
 
 export type CheckInForm = z.output<typeof checkInForm>;
@@ -35,11 +35,11 @@ export function formOf({ strainName, form, note, visibility, taggedUserIds }: Ch
 export const checkInActions = {
   checkIn: action(
     'contributor',
-    z.extend(checkInForm, { requestId, spotId: id, fix, photo: z.nullish(uploadedPhoto) }),
+    checkInForm.extend({ requestId, spotId: id, fix, photo: uploadedPhoto.nullish() }),
     ({ photo }) => ({ checkIns: 1, photos: photo ? 1 : 0 }),
   ).returns<CheckInOutcome>(),
   /** Open to suspended members, who may narrow the visibility. */
-  editCheckIn: action('member', z.extend(checkInForm, { checkInId: id })).returns(),
+  editCheckIn: action('member', checkInForm.extend({ checkInId: id })).returns(),
   deleteCheckIn: action('member', z.object({ checkInId: id })).returns(),
 };
 

@@ -16,7 +16,7 @@ export function reaches(checkIn: CheckIn, viewer: Viewer): boolean {
   return viewer.friendIds.includes(checkIn.userId) || checkIn.taggedUserIds.includes(viewer.id);
 }
 
-export function visibleTags({ taggedUserIds }: CheckIn, { hiddenIds }: Circle): string[] {
+function visibleTags({ taggedUserIds }: CheckIn, { hiddenIds }: Circle): string[] {
   return taggedUserIds.filter((id) => !hiddenIds.includes(id));
 }
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { Profile } from '../accounts/user';
 import { action } from '../action';
 import { feedActions } from '../feed/contract';

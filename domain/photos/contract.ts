@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { action } from '../action';
 import { fix, id, requestId } from '../fields';
 import { RANGE_M } from '../geo/presence';
@@ -11,25 +11,23 @@ export const PHOTOS_A_PAGE = 24;
 export const MOST_URLS_A_DISCARD = 30;
 
 /** The last photo of a page. It holds the day alone, like everything else that leaves the server. */
-const cursor = z.object({ photoId: id, helpfulCount: z.int(), day: z.int() });
+const cursor = z.object({ photoId: id, helpfulCount: z.number().int().safe(), day: z.number().int().safe() });
 export type PhotoCursor = z.output<typeof cursor>;
 
 export const photoActions = {
   listPhotos: action(
     'member',
-    z.object({ spotId: id, order: z.enum(GALLERY_ORDERS), after: z.nullish(cursor) }),
+    z.object({ spotId: id, order: z.enum(GALLERY_ORDERS), after: cursor.nullish() }),
   ).returns<Page<CreditedPhoto, PhotoCursor>>(),
-  listMyPhotos: action('member', z.object({ after: z.nullish(cursor) })).returns<
-    Page<MyPhoto, PhotoCursor>
-  >(),
+  listMyPhotos: action('member', z.object({ after: cursor.nullish() })).returns<Page<MyPhoto, PhotoCursor>>(),
   /** Whether the caller may add photos without being at the spot now. */
   hasVisited: action('member', z.object({ spotId: id })).returns<{ visited: boolean }>(),
   addPhotos: action(
     'contributor',
-    z.object({ requestId, spotId: id, photos: uploadedPhotos, fix: z.nullish(fix) }),
+    z.object({ requestId, spotId: id, photos: uploadedPhotos, fix: fix.nullish() }),
     ({ photos }) => ({ photos: photos.length }),
   ).returns<{ photoIds: string[] }>(),
-  captionPhoto: action('contributor', z.extend(captionForm, { photoId: id })).returns(),
+  captionPhoto: action('contributor', captionForm.extend({ photoId: id })).returns(),
   deletePhoto: action('member', z.object({ photoId: id })).returns(),
   votePhoto: action('contributor', z.object({ photoId: id, helpful: z.boolean() })).returns<{
     helpfulCount: number;
@@ -37,7 +35,7 @@ export const photoActions = {
   /** Removes the caller's files, unless a photo or their avatar turns out to use them. */
   discardUploads: action(
     'signedIn',
-    z.object({ urls: z.array(mediaUrl).check(z.maxLength(MOST_URLS_A_DISCARD)) }),
+    z.object({ urls: z.array(mediaUrl).max(MOST_URLS_A_DISCARD) }),
   ).returns(),
 };
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { line } from '../fields';
 
 export const CAPTION_MAX = 140;
@@ -14,18 +14,18 @@ export function filesOf(photo: Record<PhotoSize, string>): string[] {
   return PHOTO_SIZES.map((size) => photo[size]);
 }
 
-export const captionForm = z.object({ caption: z.nullish(line(0, CAPTION_MAX)) });
+export const captionForm = z.object({ caption: line(0, CAPTION_MAX).nullish() });
 
-export const mediaUrl = z.string().check(z.minLength(1), z.maxLength(1000));
+export const mediaUrl = z.string().min(1).max(1000);
 
-const edge = z.int().check(z.gte(1), z.lte(PHOTO_EDGES.url));
+const edge = z.number().int().min(1).max(PHOTO_EDGES.url);
 
 /** A photo whose three sizes are in the media store, ready to be posted. */
 export const uploadedPhoto = z.object({
   url: mediaUrl,
   mediumUrl: mediaUrl,
   thumbUrl: mediaUrl,
-  thumbhash: z.string().check(z.regex(/^[A-Za-z0-9+/]{7,64}={0,2}$/)),
+  thumbhash: z.string().regex(/^[A-Za-z0-9+/]{7,64}={0,2}$/),
   width: edge,
   height: edge,
   ...captionForm.shape,
@@ -35,4 +35,5 @@ export type UploadedPhoto = z.output<typeof uploadedPhoto>;
 
 export const uploadedPhotos = z
   .array(uploadedPhoto)
-  .check(z.minLength(1, 'Add at least one photo.'), z.maxLength(MOST_PHOTOS_A_POST));
+  .min(1, 'Add at least one photo.')
+  .max(MOST_PHOTOS_A_POST);

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { action } from '../action';
 import { line, point } from '../fields';
 import { type Directions, MAPS_APPS } from './directions';
@@ -7,7 +7,7 @@ import type { Place } from './place';
 export const QUERY_MAX = 100;
 
 /** What is typed into the search bar, and the middle of the map. */
-export const searchInput = z.object({ query: line(0, QUERY_MAX), near: z.nullish(point) });
+export const searchInput = z.object({ query: line(0, QUERY_MAX), near: point.nullish() });
 
 export const placeActions = {
   /** `credits` names the sources of the data, which their licences ask to be shown. */
@@ -15,6 +15,6 @@ export const placeActions = {
   reverseGeocode: action('member', point).returns<{ address: string | null }>(),
   getDirections: action(
     'member',
-    z.object({ from: z.nullish(point), to: point, app: z.enum(MAPS_APPS) }),
+    z.object({ from: point.nullish(), to: point, app: z.enum(MAPS_APPS) }),
   ).returns<Directions>(),
 };

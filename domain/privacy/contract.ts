@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { action } from '../action';
 import { DAY, type Millis } from '../time';
 
@@ -6,7 +6,7 @@ export const GRACE_DAYS = 30;
 export const DELETION_GRACE = GRACE_DAYS * DAY;
 
 /** Everything stored about one member, by the name of its collection. */
-export type DataExport = { format: 1; exportedAt: Millis } & Record<string, unknown>;
+type DataExport = { format: 1; exportedAt: Millis } & Record<string, unknown>;
 
 const nothing = z.object({});
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { action } from '../action';
 import { id } from '../fields';
 import type { Pin } from '../map/pin';
@@ -16,7 +16,7 @@ export interface ListedSpot extends Pin {
 export const searchActions = {
   searchSpots: action('member', searchInput).returns<{ spots: ListedSpot[] }>(),
   /** Covers and addresses for pins. Spots that are off the map are left out. */
-  listSpots: action('member', z.object({ spotIds: z.array(id).check(z.maxLength(MOST_LISTED)) })).returns<{
+  listSpots: action('member', z.object({ spotIds: z.array(id).max(MOST_LISTED) })).returns<{
     spots: ListedSpot[];
   }>(),
 };

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { Profile } from '../accounts/user';
 import { action } from '../action';
 import type { CheckIn } from '../check-ins/check-in';
@@ -34,13 +34,13 @@ export interface MySpot extends Pin, Pick<Spot, 'cover' | 'status' | 'hiddenBy'>
 
 export const spotForm = z.object({
   name: line(SPOT_NAME_LENGTH.min, SPOT_NAME_LENGTH.max),
-  category: z.enum(CATEGORIES, 'Choose a category.'),
-  description: z.nullish(paragraphs(DESCRIPTION_MAX)),
+  category: z.enum(CATEGORIES, { message: 'Choose a category.' }),
+  description: paragraphs(DESCRIPTION_MAX).nullish(),
 });
 
 export type SpotForm = z.output<typeof spotForm>;
 
-const mySpotsCursor = z.object({ createdAt: z.number(), id });
+const mySpotsCursor = z.object({ createdAt: z.number().finite(), id });
 
 export type MySpotsCursor = z.output<typeof mySpotsCursor>;
 
@@ -48,23 +48,23 @@ export const spotActions = {
   getSpot: action('member', z.object({ spotId: id })).returns<SpotDetail>(),
   addSpot: action(
     'contributor',
-    z.extend(spotForm, {
+    spotForm.extend({
       ...point.shape,
       requestId,
       fix,
-      address: z.nullish(line(0, 200)),
+      address: line(0, 200).nullish(),
       photos: uploadedPhotos,
     }),
     ({ photos }) => ({ spots: 1, photos: photos.length }),
   ).returns<{ spotId: string }>(),
-  editSpot: action('contributor', z.extend(spotForm, { spotId: id })).returns(),
+  editSpot: action('contributor', spotForm.extend({ spotId: id })).returns(),
   deleteSpot: action('member', z.object({ spotId: id })).returns(),
-  mySpots: action('member', z.object({ after: z.nullish(mySpotsCursor) })).returns<
+  mySpots: action('member', z.object({ after: mySpotsCursor.nullish() })).returns<
     Page<MySpot, MySpotsCursor>
   >(),
   rateSpot: action(
     'contributor',
-    z.object({ spotId: id, stars: z.int().check(z.gte(1), z.lte(MOST_STARS)) }),
+    z.object({ spotId: id, stars: z.number().int().min(1).max(MOST_STARS) }),
   ).returns<RatingSummary>(),
 };
 

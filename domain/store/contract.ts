@@ -1,15 +1,18 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { action } from '../action';
 import { id } from '../fields';
 import { ITEM_TYPES } from './item';
 
 export const storeActions = {
   /** Returns the balance afterwards. Buying what one owns already charges nothing. */
-  buyItem: action('contributor', z.object({ itemId: id, expectedPrice: z.int().check(z.gte(0)) })).returns<{
+  buyItem: action(
+    'contributor',
+    z.object({ itemId: id, expectedPrice: z.number().int().safe().min(0) }),
+  ).returns<{
     buds: number;
   }>(),
   /** Null takes off the item of that type. */
-  equipItem: action('contributor', z.object({ type: z.enum(ITEM_TYPES), itemId: z.nullable(id) })).returns(),
+  equipItem: action('contributor', z.object({ type: z.enum(ITEM_TYPES), itemId: id.nullable() })).returns(),
 };
 
 export const storeRefusals = {

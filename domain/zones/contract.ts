@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { action } from '../action';
 import { id, line, point, requestId } from '../fields';
 import { bookmark, type Bookmark } from '../moderation/contract';
@@ -8,10 +8,13 @@ import { type SpotEffect, type Zone, ZONE_NAME_MAX, ZONE_SOURCES, type ZoneImpor
 
 export type ImportSummary = ZoneImport & { zoneCount: number };
 
-const ring = z.array(z.tuple([point.shape.lng, point.shape.lat])).check(z.maxLength(MOST_CORNERS + 1));
+const ring = z.array(z.tuple([point.shape.lng, point.shape.lat])).max(MOST_CORNERS + 1);
 const polygon = z.object({
   type: z.literal('Polygon'),
-  coordinates: z.array(ring).check(z.minLength(1), z.maxLength(MOST_CORNERS / 3)),
+  coordinates: z
+    .array(ring)
+    .min(1)
+    .max(MOST_CORNERS / 3),
 });
 
 export const zoneForm = z.object({
@@ -21,16 +24,16 @@ export const zoneForm = z.object({
 });
 export type ZoneForm = z.output<typeof zoneForm>;
 
-const drawn = { zoneId: z.nullish(id), polygon };
+const drawn = { zoneId: id.nullish(), polygon };
 
 export const zoneActions = {
   listZones: action(
     'moderator',
-    z.object({ search: z.nullish(line(0, ZONE_NAME_MAX)), cursor: z.nullish(bookmark) }),
+    z.object({ search: line(0, ZONE_NAME_MAX).nullish(), cursor: bookmark.nullish() }),
   ).returns<Page<Zone, Bookmark>>(),
   getZone: action('moderator', z.object({ zoneId: id })).returns<Zone>(),
   previewZone: action('moderator', z.object({ ...drawn, active: z.boolean() })).returns<SpotEffect>(),
-  saveZone: action('moderator', z.extend(zoneForm, { ...drawn, requestId })).returns<
+  saveZone: action('moderator', zoneForm.extend({ ...drawn, requestId })).returns<
     SpotEffect & { zoneId: string }
   >(),
   listZoneImports: action('moderator', z.object({})).returns<ImportSummary[]>(),

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { User } from '@/domain/accounts/user';
 import type { Access, Contract } from '@/domain/action';
 import { type ActionName, ACTIONS } from '@/domain/actions';
@@ -12,15 +12,15 @@ import type { Server } from './server';
 import { Work } from './work';
 
 type AnyInput = { requestId?: string };
-type AnyContract = Contract<Access, z.ZodMiniType, unknown>;
+type AnyContract = Contract<Access, z.ZodTypeAny, unknown>;
 type AnyHandler = (call: SignedInCall, input: AnyInput) => Promise<unknown>;
 
 export const envelope = z.object({
-  action: z.enum(Object.keys(ACTIONS) as ActionName[]),
-  input: z.optional(z.unknown()),
+  action: z.enum(Object.keys(ACTIONS) as [ActionName, ...ActionName[]]),
+  input: z.unknown().optional(),
 });
 
-function parse<Schema extends z.ZodMiniType>(schema: Schema, value: unknown): z.output<Schema> {
+function parse<Schema extends z.ZodTypeAny>(schema: Schema, value: unknown): z.output<Schema> {
   const parsed = schema.safeParse(value);
   if (parsed.success) return parsed.data;
   throw new Refusal('invalid-input', {
@@ -84,6 +84,6 @@ export async function dispatch(
   const handler = areas.map((area) => area.actions?.[action]).find(Boolean) as AnyHandler | undefined;
   if (!handler) throw new Refusal('invalid-input', { fields: ['action'] });
 
-  const input = parse<z.ZodMiniType>(ACTIONS[action].input, sent ?? {}) as AnyInput;
+  const input = parse<z.ZodTypeAny>(ACTIONS[action].input, sent ?? {}) as AnyInput;
   return (await handler(await openCall(server, caller, action, input), input)) ?? null;
 }

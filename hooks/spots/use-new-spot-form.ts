@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { point } from '@/domain/fields';
 import type { Point } from '@/domain/geo/point';
 import { inRange } from '@/domain/geo/presence';
 import { spotForm } from '@/domain/spots/contract';
+import { resolverFor } from '../form-resolver';
 
-const newSpotForm = z.extend(spotForm, { pin: point });
+const newSpotForm = spotForm.extend({ pin: point });
 
 type NewSpotForm = z.output<typeof newSpotForm>;
 
@@ -22,7 +22,7 @@ export function useNewSpotForm(start: Point): PinnedForm {
   const [first] = useState({ lat: start.lat, lng: start.lng });
   const [moved, setMoved] = useState(false);
   const form = useForm<NewSpotForm>({
-    resolver: zodResolver(newSpotForm),
+    resolver: resolverFor(newSpotForm),
     defaultValues: { name: '', description: '', pin: first },
   });
   const drafted = useWatch({ control: form.control, name: 'pin' });

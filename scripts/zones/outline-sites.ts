@@ -2,7 +2,7 @@ import { buffer } from '@turf/buffer';
 import { kinks } from '@turf/kinks';
 import { simplify } from '@turf/simplify';
 import type { LineString, Point, Polygon, Position } from 'geojson';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import {
   cornerCount,
   MOST_CORNERS,
@@ -27,12 +27,12 @@ interface Outlined {
 const SIMPLIFY_DEGREES = 0.000005;
 const CROSSES_ITSELF = 'Its outline crosses itself.';
 
-const position = z.pipe(
-  z.tuple([z.number(), z.number()], z.unknown()),
-  z.transform(([lng, lat]): Position => [lng, lat]),
-);
-const path = z.array(position).check(z.minLength(2));
-const rings = z.array(path).check(z.minLength(1));
+const position = z
+  .tuple([z.number().finite(), z.number().finite()])
+  .rest(z.unknown())
+  .transform(([lng, lat]): Position => [lng, lat]);
+const path = z.array(position).min(2);
+const rings = z.array(path).min(1);
 const geometry = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Point'), coordinates: position }),
   z.object({ type: z.literal('MultiPoint'), coordinates: z.array(position) }),

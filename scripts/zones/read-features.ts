@@ -1,5 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { counted } from '@/domain/text';
 import { Complaint } from '../run-script';
 import { isOnEarth, positionsIn } from './site';
@@ -10,11 +10,16 @@ const MOST_FEATURES = 100_000;
 const IN_DEGREES = /CRS:?84|\b(4326|4979|4258|4269)\b/i;
 const HOW_TO_CONVERT = 'Convert it with: ogr2ogr -t_srs EPSG:4326 converted.geojson FILE';
 
-const document = z.looseObject({
-  type: z.string(),
-  features: z.optional(z.array(z.unknown())),
-  crs: z.catch(z.nullish(z.object({ properties: z.object({ name: z.string() }) })), null),
-});
+const document = z
+  .object({
+    type: z.string(),
+    features: z.array(z.unknown()).optional(),
+    crs: z
+      .object({ properties: z.object({ name: z.string() }) })
+      .nullish()
+      .catch(null),
+  })
+  .passthrough();
 
 function parse(text: string): unknown {
   try {

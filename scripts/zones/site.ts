@@ -1,5 +1,5 @@
 import type { Position } from 'geojson';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { tidyLine } from '@/domain/text';
 import { ZONE_NAME_MAX } from '@/domain/zones/zone';
 
@@ -13,7 +13,7 @@ export interface Site {
   geometry: unknown;
 }
 
-const record = z.catch(z.record(z.string(), z.unknown()), {});
+const record = z.record(z.string(), z.unknown()).catch({});
 const OSM_ID = /^((node|way|relation)\/|[nwra])\d+$/;
 const KIND_TAGS = ['amenity', 'leisure', 'social_facility', 'club', 'landuse', 'building'];
 const KIND_NAMES = new Map([
