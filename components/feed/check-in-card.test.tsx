@@ -2,8 +2,6 @@ import { configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderAsMember } from '@/test/support/render';
 import { CheckInCard } from './check-in-card';
 
-// Metro bundles the sheet from its source. The worklets of its CommonJS build capture all of React Native.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 jest.mock('@/services/firestore', () => ({
   readDoc: async (_connection, path) => {
     const id = path.split('/')[1];

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { FLOATING, RADIUS, SPACE } from '@/constants/tokens';
+import { RADIUS, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -37,7 +37,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : chosen}
       style={styles.target}
     >
-      <View style={[styles.chip, look, floating && FLOATING]}>
+      <View style={[styles.chip, look, floating && styles.floating]}>
         {leading}
         <Text variant="label" color={chosen ? 'onPrimary' : 'text'} numberOfLines={1} style={styles.title}>
           {title}
@@ -70,10 +70,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
+  // Short enough for the strip not to clip it.
+  floating: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)' },
   title: { flexShrink: 1 },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.gutter },
   stripContent: { gap: SPACE.small, paddingHorizontal: SPACE.gutter },

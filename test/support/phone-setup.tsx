@@ -23,3 +23,5 @@ jest.mock('expo-crypto', () => {
     digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
   };
 });
+// Metro bundles the sheet from its source. The worklets of its CommonJS build capture all of React Native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
