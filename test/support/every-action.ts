@@ -77,7 +77,7 @@ export async function sceneForEveryAction(world) {
     getPost: by(me, { checkInId }),
     listPosts: by(me, { userId: stranger.id, after }),
     listPhotos: by(me, { spotId, order: 'top', after: afterPhoto }),
-    listMyPhotos: by(me, { after: afterPhoto, most: 3 }),
+    listMyPhotos: by(me, { after: afterPhoto }),
     hasVisited: by(me, { spotId }),
     searchPlaces: by(me, { query: 'aachen', near: here }),
     reverseGeocode: by(me, here),

@@ -3,7 +3,22 @@ import { Complaint } from '@/scripts/run-script';
 import { emulatorReports } from './emulator-reports';
 
 /** The emulator also reports queries that only test for equality. Firestore serves those without an index. */
-const EQUALITY_ONLY: string[] = [];
+const EQUALITY_ONLY = [
+  'checkIns: taggedUserIds contains, userId',
+  'friendships: addresseeId, status',
+  'friendships: requesterId, status',
+  'ledger: refId, userId',
+  'moderationLog: action, memberId',
+  'notifications: actorId, userId',
+  'ownership: itemId, userId',
+  'photoVotes: photoId, userId',
+  'photos: checkInId, spotId, uploaderId',
+  'photos: shared, spotId, status',
+  'photos: spotId, uploaderId',
+  'reports: caseId, status',
+  'reports: reporterId, status',
+  'reports: targetId, targetType',
+];
 
 function describe(collection, fields) {
   const named = fields.filter(({ fieldPath }) => fieldPath !== '__name__');
