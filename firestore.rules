@@ -138,7 +138,7 @@ service cloud.firestore {
     }
 
     match /moderationLog/{entryId} {
-      allow read: if isModerator();
+      allow read: if isModerator() && resource.data.memberId != request.auth.uid;
     }
   }
 }

@@ -7,6 +7,7 @@ import { useAction } from '@/hooks/data/use-action';
 import { resolverFor } from '@/hooks/form-resolver';
 import { closeReport, type Reportable, useReportSheet } from '@/hooks/moderation/report-sheet';
 import { useFormDraft } from '@/hooks/photos/use-form-draft';
+import { PHOTO_READS } from '@/hooks/photos/use-photo-actions';
 import { Sheet } from '../ui/sheet';
 import { ReportFields, SendReport } from './report-fields';
 import { ReportThanks } from './report-thanks';
@@ -19,7 +20,7 @@ function ReportSheet({ authorId, ...target }: Reportable): ReactNode {
   });
   // A sheet is easily swiped away, so what was typed waits for the next time.
   const { requestId, clear } = useFormDraft(`report/${caseId(target)}`, form);
-  const report = useAction('report', { onSuccess: () => clear() });
+  const report = useAction('report', { outdates: PHOTO_READS, onSuccess: () => clear() });
   const send = form.handleSubmit((values) => report.mutate({ ...values, ...target, requestId }));
 
   return (

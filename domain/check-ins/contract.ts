@@ -8,6 +8,8 @@ import { type CheckIn, FORMS, MOST_TAGS, NOTE_MAX, VISIBILITIES } from './check-
 
 export interface CheckInOutcome {
   checkInId: string;
+  /** As first posted, which a retry of the same request does not change. */
+  visibility: CheckIn['visibility'];
   reward: Reward | null;
   noReward: NoRewardReason | null;
   /** Set when this check-in reached it. */

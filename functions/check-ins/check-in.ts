@@ -57,6 +57,7 @@ export const checkIn: Handler<'checkIn'> = (call, input) =>
     ]);
     return {
       checkInId: ref.id,
+      visibility: details.visibility,
       reward,
       noReward,
       newRank: user.rank > rankBefore ? user.rank : null,

@@ -3,6 +3,7 @@ import type { CheckIn } from '@/domain/check-ins/check-in';
 import { Refusal } from '@/domain/refusal';
 import type { Handler } from '../core/area';
 import type { Work } from '../core/work';
+import { dropAsCover } from '../photos/check-in-photo';
 import { reverseReward } from '../rewards/ledger';
 import { unlogStrain } from './strain-log';
 import { countVisit } from './visits';
@@ -25,6 +26,9 @@ export const deleteCheckIn: Handler<'deleteCheckIn'> = (call, { checkInId }) =>
     if (checkIn.userId !== user.id) throw new Refusal('not-allowed');
 
     await withdrawCheckIn(work, user, checkIn);
-    if (checkIn.photoId) work.delete(work.db.photos.doc(checkIn.photoId));
+    if (checkIn.photoId) {
+      work.delete(work.db.photos.doc(checkIn.photoId));
+      await dropAsCover(work, checkIn.spotId, checkIn.photoId);
+    }
     work.delete(ref);
   });

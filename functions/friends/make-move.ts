@@ -80,7 +80,7 @@ export function makeMove(move: Move): (call: Call, input: { userId: string }) =>
       const approaches = move === 'request' || move === 'accept';
       const gone = !other || other.closed;
       if (!after || (approaches && (gone || other.deleteAt !== null))) throw new Refusal('not-found');
-      if (gone || after === before) return;
+      if (!other || (gone && move !== 'unblock') || after === before) return;
       if (approaches) requireRoom(me, other, eitherIs('accepted', after));
 
       const sides: Side[] = [

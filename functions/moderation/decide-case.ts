@@ -41,6 +41,9 @@ async function decide(
   const content = contentOf(subject);
   const next = content && statusAfter(verdict, content.item);
   if (content && next) await changeStatus(work, content, next);
+  // An upheld report forfeits a reward that is still to come.
+  if (content?.type === 'spot' && verdict !== 'dismiss' && reportCase.status === 'open')
+    work.update(work.db.spots.doc(content.item.id), { rewardDueAt: null, rewardPausedAt: null });
   if (content && verdict === 'removeText') await removeComments(work, content);
   if (author && term) suspend(author, term, work.now);
   if (author && verdict === 'closeAccount') await closeAccount(work, author);

@@ -15,6 +15,7 @@ import {
 import { Uploads } from '@/services/photo-uploads';
 import { handDeviceTo, lastHolder } from '@/storage/member-storage';
 import { showFailure, showToast } from '../feedback/toast';
+import { useMapFilters } from '../map/use-map-filters';
 import { discardPhotoDrafts, forgetPhotos } from '../photos/open-trays';
 import { useAgeGate } from './use-age-gate';
 
@@ -32,6 +33,7 @@ export function useSignedInId(): string | null | undefined {
         handDeviceTo(id).catch(showFailure);
         if (id === null) {
           useAgeGate.setState({ birthDate: null });
+          useMapFilters.setState(useMapFilters.getInitialState());
           forgetPhotos().catch(showFailure);
         }
         setUserId(id);

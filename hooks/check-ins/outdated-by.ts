@@ -7,5 +7,8 @@ export function outdatedBy({ spotId }: { spotId: string }): QueryKey[] {
   const ofSpot = (['getSpot', 'listPhotos', 'hasVisited'] as const).map((name) =>
     actionKey(name, { spotId }),
   );
-  return [MY_CHECK_INS_KEY, actionKey('listMyPhotos'), ...ofSpot];
+  const withPhotos = (['listMyPhotos', 'mySpots', 'listSpots', 'searchSpots'] as const).map((name) =>
+    actionKey(name),
+  );
+  return [MY_CHECK_INS_KEY, ...withPhotos, ...ofSpot];
 }

@@ -15,7 +15,11 @@ export function useCheckIn(
   return useMutation({
     async mutationFn(details) {
       const { photos, ...proof } = await draft.gather();
-      return call('checkIn', { ...details, ...proof, spotId, photo: photos[0] });
+      const outcome = await call('checkIn', { ...details, ...proof, spotId, photo: photos[0] });
+      // An earlier try got through unanswered, and the member has chosen another audience since.
+      if (outcome.visibility !== details.visibility)
+        await call('editCheckIn', { ...details, checkInId: outcome.checkInId });
+      return outcome;
     },
     onSuccess(outcome) {
       draft.finish();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import { z } from 'zod/v3';
+import type { z } from 'zod/v3';
 import { point } from '@/domain/fields';
 import type { Point } from '@/domain/geo/point';
 import { inRange } from '@/domain/geo/presence';

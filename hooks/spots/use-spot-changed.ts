@@ -7,7 +7,13 @@ export function useSpotChanged(): (spotId: string) => void {
   const outdate = useOutdate();
   return useCallback(
     (spotId) => {
-      outdate(actionKey('getSpot', { spotId }), actionKey('mySpots'), actionKey('listMyPhotos'), [MAP_TILES]);
+      outdate(
+        actionKey('getSpot', { spotId }),
+        actionKey('mySpots'),
+        actionKey('searchSpots'),
+        actionKey('listMyPhotos'),
+        [MAP_TILES],
+      );
     },
     [outdate],
   );

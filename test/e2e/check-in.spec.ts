@@ -48,7 +48,10 @@ test('acceptance check 5: of two check-ins an hour apart, only the first pays', 
   expect(await member.account()).toMatchObject({ buds: 10, xp: 20, stats: { checkIns: 2 } });
 });
 
-test('a retry after a lost reply posts once, and a new rank is celebrated', async ({ open, world }) => {
+test('a retry after a lost reply posts once, for the audience chosen last, and a new rank is celebrated', async ({
+  open,
+  world,
+}) => {
   const [member, spot] = await Promise.all([world.member(), world.spot()]);
   for (const east of [30, 60, 90, 120]) await member.checkIn(await world.spot(offsetBy(spot, 0, east)));
   const page = await open({ as: member, at: spot, path: `/spot/${spot.id}/check-in` });
@@ -64,10 +67,14 @@ test('a retry after a lost reply posts once, and a new rank is celebrated', asyn
   );
   await button(page, 'Post check-in').click();
   await expect(page.getByRole('alert')).toContainText('try again');
+  await page.getByRole('radio', { name: 'Only me' }).click();
   await button(page, 'Post check-in').click();
 
   await expect(page.getByText('You reached rank 2.')).toBeVisible();
   expect(await member.account()).toMatchObject({ buds: 50, xp: 100, rank: 2, stats: { checkIns: 5 } });
+  expect(await find(world.db.checkIns.where('spotId', '==', spot.id))).toMatchObject([
+    { visibility: 'private' },
+  ]);
 });
 
 test('leaving the composer asks before typed text is lost', async ({ open, world }) => {

@@ -11,13 +11,11 @@ test('settings are saved, the composer follows them, and the theme outlasts a re
   await page.getByRole('switch', { name: 'Appear on the leaderboard' }).click();
   await page.getByRole('switch', { name: 'Tags' }).click();
   await page.getByRole('radio', { name: 'Dark' }).click();
-  await expect
-    .poll(member.account)
-    .toMatchObject({
-      defaultVisibility: 'private',
-      showOnLeaderboard: false,
-      notify: { tagged: false, friendRequest: true },
-    });
+  await expect.poll(member.account).toMatchObject({
+    defaultVisibility: 'private',
+    showOnLeaderboard: false,
+    notify: { tagged: false, friendRequest: true },
+  });
   await expect(button(page, 'Moderator console')).toHaveCount(0);
 
   await page.goto(`/spot/${spot.id}/check-in`);

@@ -103,3 +103,19 @@ test("an edit tags friends only, keeps a former friend's tag, and never puts bac
   await world.settle();
   expect(await find(world.firestore.collection('removedTags'))).toEqual([]);
 });
+
+test.each(['editCheckIn', 'deleteCheckIn'])(
+  'after %s takes a photo out of public view, it is no cover even before the trigger runs',
+  async (action) => {
+    const [author, creator] = await Promise.all([world.member(), world.member()]);
+    const place = await creator.addSpot();
+    await creator.call('deletePhoto', { photoId: place.cover.id });
+    const { checkInId } = await author.checkIn(place, { visibility: 'public', photo: author.photo() });
+    await world.settle();
+    const cover = async () => (await creator.call('listSpots', { spotIds: [place.id] })).spots[0].cover;
+    expect(await cover()).toMatchObject({ uploaderId: author.id });
+
+    await author.call(action, { checkInId, form: 'flower', visibility: 'private' });
+    expect(await cover()).toBeNull();
+  },
+);

@@ -27,7 +27,7 @@ const ACCESS = {
   'achievements/x': [MEMBERS, MEMBERS],
   'leaderboards/allTime/rows/$': [MEMBERS, MEMBERS],
   'reports/x': [MODERATOR, NOBODY],
-  'moderationLog/x': [MODERATOR, MODERATOR],
+  'moderationLog/x': [MODERATOR, NOBODY],
   ...Object.fromEntries(
     [
       'spots',
@@ -85,6 +85,7 @@ test.each(Object.entries(ACCESS))('%s', async (pattern, [get, list]) => {
   const owned = {
     userId: ownerId,
     authorId: ownerId,
+    memberId: ownerId,
     status: 'visible',
     visibility: 'public',
     taggedUserIds: [],
@@ -157,14 +158,17 @@ test('someone without a profile can see that they have none', async () => {
   expect((await world.clientOf('newcomer').doc('users/newcomer').get()).exists).toBe(false);
 });
 
-test('a moderator cannot read a report about themselves', async () => {
+test.each([
+  ['reports', 'authorId'],
+  ['moderationLog', 'memberId'],
+])('a moderator cannot read %s about themselves', async (collection, field) => {
   const { id } = await world.moderator();
-  await world.firestore.doc('reports/x').set({ authorId: id });
-  const reports = world.clientOf(id, { moderator: true }).collection('reports');
+  await world.firestore.doc(`${collection}/x`).set({ [field]: id });
+  const reports = world.clientOf(id, { moderator: true }).collection(collection);
   const attempts = [
     reports.doc('x').get(),
-    reports.where('authorId', '==', id).get(),
-    reports.where('authorId', '==', 'another').get(),
+    reports.where(field, '==', id).get(),
+    reports.where(field, '==', 'another').get(),
   ];
   expect(await Promise.all(attempts.map(outcomeOf))).toEqual([
     'permission-denied',
