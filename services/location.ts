@@ -24,9 +24,10 @@ export interface LocationSource {
 /** Browsers return a stale position without `maximumAge`; phones ignore it. */
 const FRESH = { accuracy: Accuracy.High, maximumAge: 0 };
 
-function accessOf({ status, ios, android }: LocationPermissionResponse): LocationAccess {
+function accessOf({ status, canAskAgain, ios, android }: LocationPermissionResponse): LocationAccess {
   if (status === PermissionStatus.UNDETERMINED) return 'unasked';
-  if (status === PermissionStatus.DENIED) return 'denied';
+  // Android also says denied once "Only this time" has run out.
+  if (status === PermissionStatus.DENIED) return android && canAskAgain ? 'unasked' : 'denied';
   return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'precise';
 }
 

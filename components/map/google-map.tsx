@@ -1,5 +1,5 @@
 import type { Position } from 'geojson';
-import { memo, type ReactNode, useImperativeHandle, useRef } from 'react';
+import { memo, type ReactNode, useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, { type LatLng, type MapMarker, Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,11 +8,11 @@ import { DURATION } from '@/constants/tokens';
 import type { MapViewProps } from '@/contexts/map-view';
 import { useTheme } from '@/contexts/theme';
 import type { Cluster } from '@/domain/map/markers';
-import type { ZoneShape } from '@/domain/zones/zone';
 import { ClusterBubble, clusterLabel } from './cluster-bubble';
 import { GOOGLE_STYLES } from './google-style';
 import { HANDLE_IMAGES, PIN_IMAGES, pinLabel, POSITION_IMAGE, POSITION_LABEL } from './pin-art';
 import { regionBetween, toLatLng, toNativeCamera, toPoint, toViewport } from './region';
+import { type ShadedZone, shadeZones } from './zone-shade';
 
 const CENTRED = { x: 0.5, y: 0.5 };
 
@@ -20,15 +20,17 @@ function toPath(ring: Position[]): LatLng[] {
   return ring.map(([lng = 0, lat = 0]) => toLatLng({ lat, lng }));
 }
 
-const Zone = memo(function Zone({ zone }: { zone: ZoneShape }): ReactNode {
+const Zone = memo(function Zone({ zone, fill, edge }: ShadedZone): ReactNode {
   const { danger } = useTheme().colors;
   const [outline = [], ...holes] = zone.polygon.coordinates.map(toPath);
   return (
     <Polygon
+      // On iOS a polygon takes new corners only when their number changes.
+      key={String(zone.polygon.coordinates)}
       coordinates={outline}
       holes={holes}
-      fillColor={tint(danger, 0.12)}
-      strokeColor={danger}
+      fillColor={tint(danger, fill)}
+      strokeColor={tint(danger, edge)}
       strokeWidth={1}
     />
   );
@@ -70,6 +72,7 @@ export function GoogleMap({
   const { width } = useWindowDimensions();
   const reducedMotion = useReducedMotion();
   const map = useRef<MapView>(null);
+  const shaded = useMemo(() => shadeZones(zones ?? []), [zones]);
 
   useImperativeHandle(ref, () => ({
     moveTo(camera) {
@@ -104,8 +107,8 @@ export function GoogleMap({
       onPoiClick={({ nativeEvent }) => on.onPress?.(toPoint(nativeEvent.coordinate))}
       onLongPress={({ nativeEvent }) => on.onLongPress?.(toPoint(nativeEvent.coordinate))}
     >
-      {zones?.map((zone) => (
-        <Zone key={zone.id} zone={zone} />
+      {shaded.map((each) => (
+        <Zone key={each.zone.id} {...each} />
       ))}
       {position && (
         <Marker
@@ -114,6 +117,8 @@ export function GoogleMap({
           anchor={CENTRED}
           accessibilityLabel={POSITION_LABEL}
           tappable={false}
+          // Android's markers always take the tap.
+          onPress={() => on.onPress?.({ lat: position.lat, lng: position.lng })}
         />
       )}
       {place && (

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/tokens';
@@ -35,9 +35,20 @@ export function DateInput({ label, value, invalid, onChange }: DateInputProps): 
   const [open, setOpen] = useState(false);
   const today = new Date(useNow());
   const shown = value ? formatDate(noonOn(value).getTime()) : 'Choose a date';
+  const picker = {
+    mode: 'date',
+    display: 'spinner',
+    value: noonOn(value || dayOf(today)),
+    minimumDate: noonOn(EARLIEST_BIRTH_DATE),
+    maximumDate: noonOn(dayOf(today)),
+    onValueChange: (_event: unknown, date: Date) => onChange(dayOf(date)),
+  } as const;
+  // As a component, Android's dialog would turn back to `value` whenever this is drawn again.
+  const choose = (): void =>
+    Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(!open);
   return (
     <>
-      <Touchable label={`${label}, ${shown}`} aria-expanded={open} onPress={() => setOpen(!open)}>
+      <Touchable label={`${label}, ${shown}`} aria-expanded={open} onPress={choose}>
         <InputBox focused={open} invalid={invalid}>
           <Row grow style={styles.row}>
             <Text color={value ? 'text' : 'muted'}>{shown}</Text>
@@ -45,22 +56,7 @@ export function DateInput({ label, value, invalid, onChange }: DateInputProps): 
           </Row>
         </InputBox>
       </Touchable>
-      {open && (
-        <DateTimePicker
-          mode="date"
-          display="spinner"
-          themeVariant={scheme}
-          value={noonOn(value || dayOf(today))}
-          minimumDate={noonOn(EARLIEST_BIRTH_DATE)}
-          maximumDate={noonOn(dayOf(today))}
-          onValueChange={(_event, date) => {
-            // Android's is a dialog that has just closed; the wheels on iOS stay.
-            setOpen(Platform.OS === 'ios');
-            onChange(dayOf(date));
-          }}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
+      {open && <DateTimePicker {...picker} themeVariant={scheme} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import { shadeZones } from '@/components/map/zone-shade';
 import { MAP_COLORS } from '@/constants/map-colors';
 import { COLORS, type Scheme } from '@/constants/theme';
 import { FONT } from '@/constants/tokens';
@@ -75,7 +76,14 @@ export function libreStyle(scheme: Scheme, zones: ZoneShape[]): StyleSpecificati
       buildings: { type: 'geojson', data: `${FILE_SERVER}/sample/buildings.geojson`, maxzoom: 15 },
       zones: {
         type: 'geojson',
-        data: { type: 'GeometryCollection', geometries: zones.map((zone) => zone.polygon) },
+        data: {
+          type: 'FeatureCollection',
+          features: shadeZones(zones).map(({ zone, ...properties }) => ({
+            type: 'Feature',
+            geometry: zone.polygon,
+            properties,
+          })),
+        },
       },
     },
     layers: [
@@ -111,12 +119,17 @@ export function libreStyle(scheme: Scheme, zones: ZoneShape[]): StyleSpecificati
       line('rail', only('LineString', 'rail', 'rail'), paint.roadEdge, 3),
       line('main-road-edges', mainRoads, paint.roadEdge, 13),
       line('main-roads', mainRoads, paint.road, 10.5),
-      { id: 'zones', type: 'fill', source: 'zones', paint: { 'fill-color': danger, 'fill-opacity': 0.12 } },
+      {
+        id: 'zones',
+        type: 'fill',
+        source: 'zones',
+        paint: { 'fill-color': danger, 'fill-opacity': ['get', 'fill'] },
+      },
       {
         id: 'zone-edges',
         type: 'line',
         source: 'zones',
-        paint: { 'line-color': danger, 'line-width': 1, 'line-opacity': 0.6 },
+        paint: { 'line-color': danger, 'line-width': 1, 'line-opacity': ['get', 'edge'] },
       },
       names('street-names', ['any', only('LineString', 'road'), only('LineString', 'water')], 'line', 14),
       names('park-names', only('Polygon', 'green'), 'point', 12.5),

@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { PhotoSource } from '@/domain/photos/picked';
 import { deleteDraftFolder, draftFileUri } from '@/services/photo-files';
-import { pickPhotos } from '@/services/photo-picker';
+import { collectPendingPhotos, pickPhotos } from '@/services/photo-picker';
 import { type DraftFile, prepareAvatar, whyUnprepared } from '@/services/photo-pipeline';
+import { memberStorage } from '@/storage/member-storage';
 import { showFailure } from '../feedback/toast';
 import { useUploads } from './use-uploads';
 
@@ -27,6 +28,7 @@ export function useAvatarUpload(
   onUploaded: (url: string) => void,
 ): AvatarUpload {
   const uploads = useUploads(userId);
+  const notes = memberStorage(userId, 'avatar');
   const [folder] = useState(randomUUID);
   const [stage, setStage] = useState<Stage>(IDLE);
   const sending = useRef<AbortController>(null);
@@ -70,7 +72,12 @@ export function useAvatarUpload(
   }
 
   async function pick(source: PhotoSource): Promise<void> {
-    const picked = await pickPhotos({ source, most: 1, square: true });
+    const noted = notes.setItem('picking', 'yes');
+    await receive(pickPhotos({ source, most: 1, square: true }).finally(() => noted));
+  }
+
+  async function receive(picking: ReturnType<typeof pickPhotos>): Promise<void> {
+    const picked = await picking.finally(() => notes.removeItem('picking'));
     if (picked === 'denied') return setStage({ is: 'denied' });
     const [file] = picked;
     if (!file) return;
@@ -83,6 +90,15 @@ export function useAvatarUpload(
       (error: unknown) => setStage({ is: 'failed', problem: whyUnprepared(file.name, error) }),
     );
   }
+
+  // Android may end the app while the camera is open.
+  const resume = useEffectEvent(() => receive(collectPendingPhotos()));
+  const wasPicking = useEffectEvent(() => notes.getItem('picking'));
+  useEffect(() => {
+    wasPicking()
+      .then((noted) => (noted ? resume() : undefined))
+      .catch(showFailure);
+  }, []);
 
   return {
     stage,

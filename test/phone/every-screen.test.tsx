@@ -12,6 +12,7 @@ import { PORTS } from '@/dev/server/environment';
 import { STORE_ITEMS } from '@/domain/store/catalogue';
 import { callAction } from '@/services/actions';
 import { signIn, signOut } from '@/services/auth';
+import { pickBirthDate } from '../support/native-date-picker';
 
 // The whole app runs under a phone preset against the sample world. Jest has no phone network stack, so Firebase's Node build stands in.
 function mockNodeBuild(name) {
@@ -41,7 +42,6 @@ jest.mock('expo-constants', () => {
     },
   };
 });
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 const PATIENT = { timeout: 30_000, interval: 200 };
 const connection = connectToEmulators(LOOPBACK, PORTS, Platform.OS);
@@ -81,8 +81,7 @@ afterAll(() => deleteApp(connection.auth.app));
 test('a visitor passes the age gate, signs up and reaches the map', async () => {
   const handle = `phone_${Date.now()}`;
   renderApp({ lat: 48.1, lng: 11.5 });
-  fireEvent.press(await screen.findByRole('button', { name: /Date of birth/ }, PATIENT));
-  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, new Date(1990, 5, 15));
+  await pickBirthDate(new Date(1990, 5, 15));
   fireEvent.press(screen.getByText('Continue'));
   await expectLoaded('Come on up.');
 

@@ -25,3 +25,4 @@ jest.mock('expo-crypto', () => {
 });
 // Metro bundles the sheet from its source. The worklets of its CommonJS build capture all of React Native.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('./native-date-picker'));
