@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { lazy, type ReactNode, Suspense, useEffect, useState } from 'react';
 import { Interlude } from '@/components/feedback/interlude';
 import { type Adapters, AdaptersContext } from '@/contexts/adapters';
 import { useSignedInId } from '@/hooks/accounts/use-sign-in';
@@ -7,7 +7,9 @@ import { followDeviceState } from '@/services/network';
 import { createQueryClient } from '@/storage/member-cache';
 import { VisitorNavigator } from './navigation/visitor-navigator';
 import { Shell } from './shell';
-import { SignedIn } from './signed-in';
+
+// Most of the app lies behind sign-in, and the first screen need not wait for it.
+const SignedIn = lazy(async () => ({ default: (await import('./signed-in')).SignedIn }));
 
 function Entrance(): ReactNode {
   const userId = useSignedInId();
@@ -20,7 +22,9 @@ function Entrance(): ReactNode {
           <VisitorNavigator />
         </QueryClientProvider>
       )}
-      {userId ? <SignedIn key={userId} userId={userId} /> : null}
+      <Suspense fallback={<Interlude />}>
+        {userId ? <SignedIn key={userId} userId={userId} /> : null}
+      </Suspense>
     </Shell>
   );
 }

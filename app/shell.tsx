@@ -5,6 +5,7 @@ import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CelebrationHost } from '@/components/feedback/celebration-host';
@@ -22,12 +23,14 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
     Inter_700Bold,
     Inter_800ExtraBold,
   });
+  // A browser lays text out again when its font arrives. A phone does not, so it waits.
+  const ready = Platform.OS === 'web' || fontsLoaded || fontError !== null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <StatusBar />
-          <ErrorBoundary>{fontsLoaded || fontError ? children : <Interlude />}</ErrorBoundary>
+          <ErrorBoundary>{ready ? children : <Interlude />}</ErrorBoundary>
           <CelebrationHost />
           <ToastHost />
           <ConfirmHost />

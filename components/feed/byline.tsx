@@ -19,7 +19,7 @@ interface IdentityProps {
 
 export function Identity({ person, detail = `@${person.handle}` }: IdentityProps): ReactNode {
   return (
-    <Row gap={SPACE.gap}>
+    <Row gap={SPACE.card}>
       <Avatar person={person} size={BYLINE_AVATAR} />
       <Column grow gap={0}>
         <StyledName person={person} />

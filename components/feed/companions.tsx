@@ -53,5 +53,5 @@ export function Companions({ userIds }: { userIds: string[] }): ReactNode {
 const styles = StyleSheet.create({
   line: { marginVertical: -SPACE.small, paddingVertical: SPACE.small },
   face: { padding: 2, marginRight: -OVERLAP, borderRadius: RADIUS.pill },
-  names: { flex: 1 },
+  names: { flex: 1, minWidth: 0 },
 });

@@ -28,7 +28,7 @@ export function SpotLine({ checkIn }: { checkIn: CheckIn }): ReactNode {
           <Text variant="strong" numberOfLines={2}>
             {spotName}
           </Text>
-          <Text variant="label" color="muted">
+          <Text variant="label" color="muted" numberOfLines={3}>
             {strainName ? (
               <>
                 <Text variant="label" color="primary">

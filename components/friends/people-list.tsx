@@ -49,6 +49,6 @@ export function PeopleList(props: Omit<ComponentProps<typeof PagedList<Item>>, '
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10 },
+  row: { paddingVertical: 14 },
   heading: { paddingTop: SPACE.gutter, paddingBottom: SPACE.tight },
 });

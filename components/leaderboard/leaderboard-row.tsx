@@ -37,7 +37,7 @@ export function LeaderboardRow({ person, position, xp, detail }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 11 },
+  row: { paddingVertical: 12 },
   figure: { fontVariant: ['tabular-nums'] },
   position: { minWidth: 28 },
 });

@@ -44,7 +44,16 @@ test('a zone is a red polygon with its holes', () => {
     [6, 50],
   ];
   render(
-    <GoogleMap initialCamera={camera} zones={[{ id: 'z', polygon: { coordinates: [ring(2), ring(1)] } }]} />,
+    <GoogleMap
+      initialCamera={camera}
+      zones={[
+        {
+          id: 'z',
+          bounds: { south: 50, north: 52, west: 6, east: 8 },
+          polygon: { coordinates: [ring(2), ring(1)] },
+        },
+      ]}
+    />,
   );
   const { coordinates, holes, strokeColor } = screen.getByTestId('polygon').props;
   expect([coordinates[1], holes[0][1], strokeColor]).toEqual([

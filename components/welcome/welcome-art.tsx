@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { RADIUS, SPACE } from '@/constants/tokens';
@@ -17,9 +17,11 @@ const PINES = [
 
 /** Two friends on a hilltop bench at sunset. */
 export function WelcomeArt(): ReactNode {
+  // On a short screen the picture gives way, so that the reminder under the date stays in view.
+  const height = Math.max(150, Math.min(320, useWindowDimensions().height - 520));
   return (
-    <View style={[styles.frame, { marginTop: useSafeAreaInsets().top + SPACE.gap }]}>
-      <Svg aria-hidden width="100%" height="100%" viewBox="0 0 366 320" preserveAspectRatio="xMidYMax slice">
+    <View style={[styles.frame, { height, marginTop: useSafeAreaInsets().top + SPACE.gap }]}>
+      <Svg aria-hidden width="100%" height="100%" viewBox="0 0 366 320" preserveAspectRatio="xMidYMid slice">
         <Defs>
           <LinearGradient id="welcome-sky" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor="#2E1065" />
@@ -80,8 +82,6 @@ export function WelcomeArt(): ReactNode {
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: 366 / 320,
-    maxHeight: 340,
     alignSelf: 'center',
     width: '94%',
     borderRadius: RADIUS.hero,

@@ -1,12 +1,15 @@
-import { type CSSProperties, type ReactNode, useEffect, useState } from 'react';
+import { type CSSProperties, lazy, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { navigationRef } from '@/app/navigation/navigation-ref';
 import { Shell } from '@/app/shell';
 import { ThemeProvider, useTheme, useThemeChoice } from '@/contexts/theme';
 import { DevApp } from '../client/dev-app';
 import { useDevState } from '../client/dev-state';
-import { CosmeticsPage } from '../cosmetics/cosmetics-page';
 import { DevPanel } from './dev-panel';
+
+const CosmeticsPage = lazy(async () => ({
+  default: (await import('../cosmetics/cosmetics-page')).CosmeticsPage,
+}));
 
 const FRAMED = window.self !== window.top;
 const WIDE = !FRAMED && window.innerWidth >= 820;

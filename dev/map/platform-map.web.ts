@@ -1,1 +1,0 @@
-export { LibreMap as PlatformMap } from './libre-map';
