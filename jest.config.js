@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_ONLY = [
   'supercluster',
   'kdbush',
@@ -60,6 +62,8 @@ function phone(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Never in the main process, which the timers of a whole rendered app would keep from ending.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       ...node('logic', ['<rootDir>/**/*.test.ts']),

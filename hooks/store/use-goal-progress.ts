@@ -12,7 +12,7 @@ export function useGoalProgress(): (buds: number) => GoalProgress | null {
   const { data: goal } = useFetched(
     ['storeItem', me.goalItemId],
     () => readDoc<StoreItem>(connection, `storeItems/${me.goalItemId}`),
-    { enabled: me.goalItemId !== null },
+    { enabled: me.goalItemId !== null, keepCopy: true },
   );
   return (buds) => (goal?.active ? goalProgress(goal, { ...me, buds }) : null);
 }

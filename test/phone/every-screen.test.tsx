@@ -43,6 +43,9 @@ jest.mock('expo-constants', () => {
   };
 });
 
+// The emulator can stall a listener's stream.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 const PATIENT = { timeout: 30_000, interval: 200 };
 const connection = connectToEmulators(LOOPBACK, PORTS, Platform.OS);
 let errors;

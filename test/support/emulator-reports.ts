@@ -5,7 +5,7 @@ import { LOCAL_ONLY } from '@/dev/server/environment';
 /** The journeys' project, and one for each Jest worker. */
 const PROJECTS = [
   PROJECT_ID,
-  ...Array.from({ length: availableParallelism() }, (_, index) => `demo-test-${index + 1}`),
+  ...Array.from({ length: availableParallelism() + 1 }, (_, index) => `demo-test-${index + 1}`),
 ];
 
 export function emulatorReports(name: (project: string) => string) {
