@@ -11,6 +11,9 @@ import { startBackend } from './backend';
 import { runStack, startChild } from './lifetime';
 import { requireFreePorts } from './prerequisites';
 
+/** Metro cannot serve a lazy chunk from outside its root, which is dev/, so the app comes as one bundle. */
+const SERVING = { BROWSER: 'none', EXPO_NO_METRO_LAZY: '1' };
+
 /** The emulator fires no schedules. */
 async function keepSweeping(backend: InProcessBackend): Promise<never> {
   for (let minute = 0; ; minute++) {
@@ -42,7 +45,7 @@ runStack(async () => {
     const reach = values.lan ? ['--lan', '--dev-client', '--scheme', 'highground'] : ['--localhost'];
     running.push(
       startChild('expo', ['start', 'dev', '--web', '--port', String(PORTS.app), ...reach], {
-        env: { BROWSER: 'none' },
+        env: SERVING,
       }).exited,
     );
   }
