@@ -1,7 +1,7 @@
 import type { User } from '@/domain/accounts/user';
 import type { CheckIn } from '@/domain/check-ins/check-in';
 import { Refusal } from '@/domain/refusal';
-import type { Handler } from '../core/area';
+import type { Steps } from '../core/area';
 import type { Work } from '../core/work';
 import { dropAsCover } from '../photos/check-in-photo';
 import { reverseReward } from '../rewards/ledger';
@@ -18,17 +18,16 @@ export async function withdrawCheckIn(work: Work, author: User, checkIn: CheckIn
   ]);
 }
 
-export const deleteCheckIn: Handler<'deleteCheckIn'> = (call, { checkInId }) =>
-  call.commit(async (work, user) => {
-    const ref = work.db.checkIns.doc(checkInId);
-    const checkIn = await work.read(ref);
-    if (!checkIn) return;
-    if (checkIn.userId !== user.id) throw new Refusal('not-allowed');
+export const deleteCheckIn: Steps<'deleteCheckIn'> = async (work, user, { checkInId }) => {
+  const ref = work.db.checkIns.doc(checkInId);
+  const checkIn = await work.read(ref);
+  if (!checkIn) return;
+  if (checkIn.userId !== user.id) throw new Refusal('not-allowed');
 
-    await withdrawCheckIn(work, user, checkIn);
-    if (checkIn.photoId) {
-      work.delete(work.db.photos.doc(checkIn.photoId));
-      await dropAsCover(work, checkIn.spotId, checkIn.photoId);
-    }
-    work.delete(ref);
-  });
+  await withdrawCheckIn(work, user, checkIn);
+  if (checkIn.photoId) {
+    work.delete(work.db.photos.doc(checkIn.photoId));
+    await dropAsCover(work, checkIn.spotId, checkIn.photoId);
+  }
+  work.delete(ref);
+};

@@ -5,6 +5,6 @@ import { editCheckIn } from './edit-check-in';
 import { forgetRemovedTags } from './removed-tags';
 
 export const checkIns: Area = {
-  actions: { checkIn, deleteCheckIn, editCheckIn },
+  transactions: { checkIn, deleteCheckIn, editCheckIn },
   triggers: { checkIns: forgetRemovedTags },
 };

@@ -24,10 +24,21 @@ export interface Call extends SignedInCall {
   commit<Result>(steps: (work: Work, user: User) => Promise<Result>): Promise<Result>;
 }
 
+type Outcome<Name extends ActionName> = Promise<
+  [ActionResult<Name>] extends [null] ? void : ActionResult<Name>
+>;
+
 export type Handler<Name extends ActionName> = (
   call: ActionAccess<Name> extends 'signedIn' ? SignedInCall : Call,
   input: ParsedInput<Name>,
-) => Promise<[ActionResult<Name>] extends [null] ? void : ActionResult<Name>>;
+) => Outcome<Name>;
+
+/** An action that is one `commit` and nothing else, so the caller's account is read only once. */
+export type Steps<Name extends ActionName> = (
+  work: Work,
+  user: User,
+  input: ParsedInput<Name>,
+) => Outcome<Name>;
 
 /** The collections that triggers can watch. Each one in use costs a Cloud Function. */
 export interface Watched {
@@ -60,6 +71,7 @@ export type Sweep = (server: Server) => Promise<void>;
 /** What one area of the product adds to the server. */
 export interface Area {
   actions?: { [Name in ActionName]?: Handler<Name> };
+  transactions?: { [Name in ActionName]?: Steps<Name> };
   triggers?: { [Name in keyof Watched]?: Trigger<Name> };
   sweeps?: { [When in Schedule]?: Sweep };
 }

@@ -1,19 +1,16 @@
 import { z } from 'zod/v3';
 import type { User } from '@/domain/accounts/user';
-import type { Access, Contract } from '@/domain/action';
 import { type ActionName, ACTIONS } from '@/domain/actions';
-import { spend } from '@/domain/quotas';
 import { Refusal } from '@/domain/refusal';
-import { WEEK } from '@/domain/time';
 import { admit, type Caller } from './access';
 import type { Area, Call, SignedInCall } from './area';
+import { type AnyInput, commitFor } from './commit';
 import { read } from './reads';
 import type { Server } from './server';
-import { Work } from './work';
+import type { Work } from './work';
 
-type AnyInput = { requestId?: string };
-type AnyContract = Contract<Access, z.ZodTypeAny, unknown>;
-type AnyHandler = (call: SignedInCall, input: AnyInput) => Promise<unknown>;
+type AnyHandler = (call: SignedInCall | Call, input: AnyInput) => Promise<unknown>;
+type AnySteps = (work: Work, user: User, input: AnyInput) => Promise<unknown>;
 
 export const envelope = z.object({
   action: z.enum(Object.keys(ACTIONS) as [ActionName, ...ActionName[]]),
@@ -28,51 +25,28 @@ function parse<Schema extends z.ZodTypeAny>(schema: Schema, value: unknown): z.o
   });
 }
 
-async function openCall(
+async function perform(
   server: Server,
+  areas: Area[],
   caller: Caller,
-  name: ActionName,
-  input: AnyInput,
-): Promise<SignedInCall | Call> {
-  const contract: AnyContract = ACTIONS[name];
-  const { userId, signedInAt } = caller;
-  const { db, now } = server;
-  const call = { ...server, userId, signedInAt };
-  if (contract.access === 'signedIn') return call;
+  { action, input: sent }: z.output<typeof envelope>,
+): Promise<unknown> {
+  const { access, input: schema } = ACTIONS[action];
+  const input = parse<z.ZodTypeAny>(schema, sent ?? {}) as AnyInput;
+  const commit = commitFor(server, caller, action, input);
 
-  const receiptRef = input.requestId
-    ? db.receipts.doc(`${userId}_${name}_${input.requestId.toLowerCase()}`)
-    : null;
+  const steps = areas.map((area) => area.transactions?.[action]).find(Boolean) as AnySteps | undefined;
+  if (steps) return commit((work, user) => steps(work, user, input));
 
-  function commit<Result>(steps: (work: Work, user: User) => Promise<Result>): Promise<Result> {
-    return Work.run(server, async (work) => {
-      const [account, receipt] = await Promise.all([
-        work.account(userId),
-        receiptRef && work.read(receiptRef),
-      ]);
-      const user = admit(contract.access, caller, account, now);
-      if (receipt) return JSON.parse(receipt.result) as Result;
-
-      if (contract.spends) {
-        const usage = spend(user.usage, contract.spends(input), now);
-        if (!usage) throw new Refusal('rate-limited');
-        user.usage = usage;
-      }
-      const result = await steps(work, user);
-      if (receiptRef)
-        work.set(receiptRef, {
-          userId,
-          result: JSON.stringify(result ?? null),
-          expiresAt: new Date(now + WEEK),
-        });
-      return result;
-    });
-  }
-
-  return { ...call, commit, user: admit(contract.access, caller, await read(db.users.doc(userId)), now) };
+  const handler = areas.map((area) => area.actions?.[action]).find(Boolean) as AnyHandler | undefined;
+  if (!handler) throw new Refusal('invalid-input', { fields: ['action'] });
+  const call = { ...server, userId: caller.userId, signedInAt: caller.signedInAt };
+  if (access === 'signedIn') return handler(call, input);
+  const user = admit(access, caller, await read(server.db.users.doc(caller.userId)), server.now);
+  return handler({ ...call, commit, user }, input);
 }
 
-/** Runs one `{action, input}` request: sign-in, input, account, access, and then the handler. */
+/** Runs one `{action, input}` request: sign-in, input, account, access, and then the action's own work. */
 export async function dispatch(
   server: Server,
   areas: Area[],
@@ -80,10 +54,5 @@ export async function dispatch(
   request: unknown,
 ): Promise<unknown> {
   if (!caller) throw new Refusal('signed-out');
-  const { action, input: sent } = parse(envelope, request);
-  const handler = areas.map((area) => area.actions?.[action]).find(Boolean) as AnyHandler | undefined;
-  if (!handler) throw new Refusal('invalid-input', { fields: ['action'] });
-
-  const input = parse<z.ZodTypeAny>(ACTIONS[action].input, sent ?? {}) as AnyInput;
-  return (await handler(await openCall(server, caller, action, input), input)) ?? null;
+  return (await perform(server, areas, caller, parse(envelope, request))) ?? null;
 }

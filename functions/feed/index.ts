@@ -5,6 +5,7 @@ import { getPost, listPosts } from './posts';
 import { removeTag } from './tags';
 
 export const feed: Area = {
-  actions: { getPost, listPosts, removeTag },
+  actions: { getPost, listPosts },
+  transactions: { removeTag },
   triggers: { checkIns: fanOut, circles: followCircle },
 };

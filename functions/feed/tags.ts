@@ -1,7 +1,7 @@
 import type { CheckIn } from '@/domain/check-ins/check-in';
 import type { Circle } from '@/domain/friends/circle';
 import { rememberRemovedTag } from '../check-ins/removed-tags';
-import type { Change, Handler } from '../core/area';
+import type { Change, Steps } from '../core/area';
 import { pagesOf } from '../core/reads';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
@@ -17,10 +17,9 @@ async function untag(work: Work, checkInId: string, userId: string): Promise<boo
 }
 
 /** Answers alike whether or not there is such a check-in. */
-export const removeTag: Handler<'removeTag'> = (call, { checkInId }) =>
-  call.commit(async (work, user) => {
-    if (await untag(work, checkInId, user.id)) rememberRemovedTag(work, checkInId, user.id);
-  });
+export const removeTag: Steps<'removeTag'> = async (work, user, { checkInId }) => {
+  if (await untag(work, checkInId, user.id)) rememberRemovedTag(work, checkInId, user.id);
+};
 
 export async function dropTags(server: Server, authorId: string, taggedId: string): Promise<void> {
   const tagging = server.db.checkIns

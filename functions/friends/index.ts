@@ -4,11 +4,8 @@ import { makeMove } from './make-move';
 import { searchMembers } from './search-members';
 
 export const friends: Area = {
-  actions: {
-    searchMembers,
-    listFriends,
-    listFriendRequests,
-    listBlocked,
+  actions: { searchMembers, listFriends, listFriendRequests, listBlocked },
+  transactions: {
     requestFriend: makeMove('request'),
     acceptFriend: makeMove('accept'),
     cancelFriendRequest: makeMove('cancel'),

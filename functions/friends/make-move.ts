@@ -11,7 +11,6 @@ import {
   type Stance,
 } from '@/domain/friends/friendship';
 import { Refusal } from '@/domain/refusal';
-import type { Call } from '../core/area';
 import type { Work } from '../core/work';
 import { markNoticeRead, notify, withdrawNotice, withdrawNoticesFrom } from '../notifications/notify';
 import { friendshipsIn } from './friendships';
@@ -64,32 +63,31 @@ function requireRoom(me: User, other: User, befriending: boolean): void {
   if (befriending && other.stats.friends >= MOST_FRIENDS) throw new Refusal('their-friends-full');
 }
 
-/** The handler for one move. Someone who is blocked gets the answers that a missing member would give. */
-export function makeMove(move: Move): (call: Call, input: { userId: string }) => Promise<void> {
-  return (call, { userId: otherId }) =>
-    call.commit(async (work, me) => {
-      if (otherId === me.id) throw new Refusal('not-allowed');
-      const friendships = friendshipsIn(call);
-      const [other, mine, theirs] = await Promise.all([
-        work.account(otherId),
-        work.read(friendships.doc(friendshipId(me.id, otherId))),
-        work.read(friendships.doc(friendshipId(otherId, me.id))),
-      ]);
-      const before = { mine, theirs };
-      const after = afterMove(before, move);
-      const approaches = move === 'request' || move === 'accept';
-      const gone = !other || other.closed;
-      if (!after || (approaches && (gone || other.deleteAt !== null))) throw new Refusal('not-found');
-      if (!other || (gone && move !== 'unblock') || after === before) return;
-      if (approaches) requireRoom(me, other, eitherIs('accepted', after));
+/** The steps of one move. Someone who is blocked gets the answers that a missing member would give. */
+export function makeMove(move: Move): (work: Work, me: User, input: { userId: string }) => Promise<void> {
+  return async (work, me, { userId: otherId }) => {
+    if (otherId === me.id) throw new Refusal('not-allowed');
+    const friendships = friendshipsIn(work.server);
+    const [other, mine, theirs] = await Promise.all([
+      work.account(otherId),
+      work.read(friendships.doc(friendshipId(me.id, otherId))),
+      work.read(friendships.doc(friendshipId(otherId, me.id))),
+    ]);
+    const before = { mine, theirs };
+    const after = afterMove(before, move);
+    const approaches = move === 'request' || move === 'accept';
+    const gone = !other || other.closed;
+    if (!after || (approaches && (gone || other.deleteAt !== null))) throw new Refusal('not-found');
+    if (!other || (gone && move !== 'unblock') || after === before) return;
+    if (approaches) requireRoom(me, other, eitherIs('accepted', after));
 
-      const sides: Side[] = [
-        { requesterId: me.id, addresseeId: otherId, stored: mine, stance: after.mine },
-        { requesterId: otherId, addresseeId: me.id, stored: theirs, stance: after.theirs },
-      ];
-      for (const side of sides) saveStance(work, side);
-      await Promise.all(
-        sides.flatMap((side) => [saveCircle(work, side, after), saveNotices(work, side, after)]),
-      );
-    });
+    const sides: Side[] = [
+      { requesterId: me.id, addresseeId: otherId, stored: mine, stance: after.mine },
+      { requesterId: otherId, addresseeId: me.id, stored: theirs, stance: after.theirs },
+    ];
+    for (const side of sides) saveStance(work, side);
+    await Promise.all(
+      sides.flatMap((side) => [saveCircle(work, side, after), saveNotices(work, side, after)]),
+    );
+  };
 }

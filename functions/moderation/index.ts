@@ -7,17 +7,7 @@ import { listModerators, setRole } from './roles';
 import { endSuspensions, liftSuspension, listSuspended } from './suspensions';
 
 export const moderation: Area = {
-  actions: {
-    report,
-    reportMember,
-    listCases,
-    getCase,
-    decideCase,
-    listModerationLog,
-    listSuspended,
-    liftSuspension,
-    listModerators,
-    setRole,
-  },
+  actions: { listCases, getCase, decideCase, listModerationLog, listSuspended, listModerators, setRole },
+  transactions: { report, reportMember, liftSuspension },
   sweeps: { frequent: endSuspensions },
 };

@@ -7,7 +7,7 @@ import type { Photo } from '@/domain/photos/photo';
 import { Refusal } from '@/domain/refusal';
 import { canOpen } from '@/domain/spots/spot';
 import { circleOf, visiblePeople } from '../accounts/people';
-import type { Handler } from '../core/area';
+import type { Steps } from '../core/area';
 import { read } from '../core/reads';
 import type { Server } from '../core/server';
 import type { Work } from '../core/work';
@@ -82,12 +82,13 @@ async function fileReport(work: Work, reporterId: string, input: ParsedInput<'re
     await changeStatus(work, content, withCause(content.item, 'reports', true));
 }
 
-export const report: Handler<'report'> = (call, input) =>
-  call.commit((work, user) => fileReport(work, user.id, input));
+export const report: Steps<'report'> = (work, user, input) => fileReport(work, user.id, input);
 
-export const reportMember: Handler<'reportMember'> = (call, { handle, ...input }) =>
-  call.commit(async (work, user) => {
-    const [targetId, circle] = await Promise.all([holderOf(call, handle), circleOf(call, user.id)]);
-    await fileReport(work, user.id, { ...input, targetType: 'user', targetId });
-    return { userId: circle.hiddenIds.includes(targetId) ? null : targetId };
-  });
+export const reportMember: Steps<'reportMember'> = async (work, user, { handle, ...input }) => {
+  const [targetId, circle] = await Promise.all([
+    holderOf(work.server, handle),
+    circleOf(work.server, user.id),
+  ]);
+  await fileReport(work, user.id, { ...input, targetType: 'user', targetId });
+  return { userId: circle.hiddenIds.includes(targetId) ? null : targetId };
+};

@@ -2,7 +2,7 @@ import { isSuspended, type User } from '@/domain/accounts/user';
 import type { Term } from '@/domain/moderation/verdicts';
 import { Refusal } from '@/domain/refusal';
 import { DAY, type Millis } from '@/domain/time';
-import type { Handler, Sweep } from '../core/area';
+import type { Handler, Steps, Sweep } from '../core/area';
 import type { Work } from '../core/work';
 import { workThrough } from '../core/work-through';
 import { notify } from '../notifications/notify';
@@ -24,21 +24,20 @@ function release(work: Work, user: User, notice: { message: string; occasion: st
   return notify(work, { ...notice, userId: user.id, type: 'moderation', refId: user.id });
 }
 
-export const liftSuspension: Handler<'liftSuspension'> = (call, { userId, reason }) =>
-  call.commit(async (work, moderator) => {
-    const user = await work.account(userId);
-    if (!user) throw new Refusal('not-found');
-    if (!isSuspended(user, work.now)) return;
-    await release(work, user, {
-      message: `A moderator lifted your suspension. Reason: ${reason}`,
-      occasion: writeLog(work, {
-        action: 'liftSuspension',
-        moderatorId: moderator.id,
-        memberId: userId,
-        reason,
-      }),
-    });
+export const liftSuspension: Steps<'liftSuspension'> = async (work, moderator, { userId, reason }) => {
+  const user = await work.account(userId);
+  if (!user) throw new Refusal('not-found');
+  if (!isSuspended(user, work.now)) return;
+  await release(work, user, {
+    message: `A moderator lifted your suspension. Reason: ${reason}`,
+    occasion: writeLog(work, {
+      action: 'liftSuspension',
+      moderatorId: moderator.id,
+      memberId: userId,
+      reason,
+    }),
   });
+};
 
 export const endSuspensions: Sweep = (server) =>
   workThrough(server, server.db.users.where('suspendedUntil', '<=', server.now), async (work, { id }) => {

@@ -2,7 +2,7 @@ import { cardOf, type User } from '@/domain/accounts/user';
 import { DELETION_GRACE } from '@/domain/privacy/contract';
 import { Refusal } from '@/domain/refusal';
 import { MINUTE } from '@/domain/time';
-import type { Handler } from '../core/area';
+import type { Handler, Steps } from '../core/area';
 import type { Work } from '../core/work';
 
 const FRESH_SIGN_IN = 5 * MINUTE;
@@ -25,10 +25,9 @@ export const deleteAccount: Handler<'deleteAccount'> = async (call) => {
   await call.commit(beginDeparture);
 };
 
-export const restoreAccount: Handler<'restoreAccount'> = (call) =>
-  call.commit(async (work, user) => {
-    if (user.deleteAt === null) return;
-    if (user.deleteAt <= work.now) throw new Refusal('account-closed');
-    user.deleteAt = null;
-    work.set(work.db.profiles.doc(user.id), cardOf(user));
-  });
+export const restoreAccount: Steps<'restoreAccount'> = async (work, user) => {
+  if (user.deleteAt === null) return;
+  if (user.deleteAt <= work.now) throw new Refusal('account-closed');
+  user.deleteAt = null;
+  work.set(work.db.profiles.doc(user.id), cardOf(user));
+};

@@ -5,7 +5,8 @@ import { exportData } from './export-data';
 import { hidePostsWhileLeaving } from './hide-posts';
 
 export const privacy: Area = {
-  actions: { deleteAccount, exportData, restoreAccount },
+  actions: { deleteAccount, exportData },
+  transactions: { restoreAccount },
   triggers: { users: hidePostsWhileLeaving },
   sweeps: { hourly: eraseDueAccounts },
 };

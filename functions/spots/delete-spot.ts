@@ -1,30 +1,26 @@
 import { Refusal } from '@/domain/refusal';
-import type { Handler, Trigger } from '../core/area';
+import type { Steps, Trigger } from '../core/area';
 import { finishAll } from '../core/background';
 import { find, pagesOf } from '../core/reads';
 import { Work } from '../core/work';
 import { withdrawSpot } from './withdraw-spot';
 
 /** The creator's gallery photos go with it. Check-ins, and photos that others took, stay with their owners. */
-export const deleteSpot: Handler<'deleteSpot'> = (call, { spotId }) =>
-  call.commit(async (work, user) => {
-    const { spots, photos } = work.db;
-    const spot = await work.read(spots.doc(spotId));
-    if (!spot) return;
-    if (spot.creatorId !== user.id) throw new Refusal('not-allowed');
+export const deleteSpot: Steps<'deleteSpot'> = async (work, user, { spotId }) => {
+  const { spots, photos } = work.db;
+  const spot = await work.read(spots.doc(spotId));
+  if (!spot) return;
+  if (spot.creatorId !== user.id) throw new Refusal('not-allowed');
 
-    const [ownPhotos] = await Promise.all([
-      find(
-        photos
-          .where('spotId', '==', spotId)
-          .where('uploaderId', '==', user.id)
-          .where('checkInId', '==', null),
-      ),
-      withdrawSpot(work, spot),
-    ]);
-    for (const { id } of ownPhotos) work.delete(photos.doc(id));
-    work.delete(spots.doc(spotId));
-  });
+  const [ownPhotos] = await Promise.all([
+    find(
+      photos.where('spotId', '==', spotId).where('uploaderId', '==', user.id).where('checkInId', '==', null),
+    ),
+    withdrawSpot(work, spot),
+  ]);
+  for (const { id } of ownPhotos) work.delete(photos.doc(id));
+  work.delete(spots.doc(spotId));
+};
 
 /** A deleted spot can have more ratings than one transaction should take on. */
 export const dropRatings: Trigger<'spots'> = async (server, { id, after }) => {

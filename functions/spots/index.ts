@@ -9,7 +9,8 @@ import { keepRewardClock, payRewards } from './pay-rewards';
 import { rateSpot } from './rate-spot';
 
 export const spots: Area = {
-  actions: { addSpot, deleteSpot, editSpot, getSpot, mySpots, rateSpot },
+  actions: { getSpot, mySpots },
+  transactions: { addSpot, deleteSpot, editSpot, rateSpot },
   triggers: {
     spots: (server, change) => finishAll([keepRewardClock(server, change), dropRatings(server, change)]),
   },
