@@ -11,14 +11,15 @@ import {
 import type { CheckIn } from '@/domain/check-ins/check-in';
 import { FEED_PAGE, type FeedEntry, feedPath } from '@/domain/feed/entry';
 import type { Connection } from './connection';
-import { type Watch, watchQuery } from './firestore';
+import { readIfAllowed, type Watch, watchQuery } from './firestore';
 import { TIME_LIMITS } from './reach';
-import { readIfAllowed } from './withheld';
 
 interface FeedView {
   checkIns: CheckIn[];
   hasMore: boolean;
 }
+
+const SCREENFUL = 6;
 
 /**
  * A member's feed, with one listener a page. Only the last page has a limit. The others lie between two fixed
@@ -33,6 +34,8 @@ export class FeedReader {
   constructor(
     private readonly connection: Connection,
     private readonly userId: string,
+    /** Hears who wrote the first screenful before it is read, so that their cards can be read alongside. */
+    private readonly onAuthor?: (userId: string) => void,
   ) {}
 
   readonly loadMore = (): void => this.addPage?.();
@@ -49,8 +52,11 @@ export class FeedReader {
       clearTimeout(retry);
       if (stops.some((_, index) => !pages[index])) return;
       const hasMore = lastOfFullPage() !== undefined;
+      const entries = pages.flat();
+      if (this.checkIns.size === 0)
+        entries.slice(0, SCREENFUL).forEach(({ authorId }) => this.onAuthor?.(authorId));
       try {
-        const found = await Promise.all(pages.flat().map((entry) => this.follow(entry)));
+        const found = await Promise.all(entries.map((entry) => this.follow(entry)));
         if (mine === turn) onData({ checkIns: found.filter((checkIn) => checkIn !== null), hasMore });
       } catch (error) {
         if (mine !== turn) return;

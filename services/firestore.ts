@@ -8,7 +8,7 @@ import {
   type Query,
   type QuerySnapshot,
 } from 'firebase/firestore';
-import { Refusal } from '@/domain/refusal';
+import { isRefusal, Refusal } from '@/domain/refusal';
 import type { Connection } from './connection';
 import { reach, TIME_LIMITS } from './reach';
 
@@ -39,6 +39,13 @@ function many<T>(snapshot: QuerySnapshot): T[] {
 
 export async function readDoc<T>({ firestore }: Connection, path: string): Promise<T | null> {
   return one<T>(await fromServer(() => getDocFromServer(doc(firestore, path))));
+}
+
+/** Null alike for a document that is gone and one that the rules withhold. */
+export function readIfAllowed<T>(connection: Connection, path: string): Promise<T | null> {
+  return readDoc<T>(connection, path).catch((error: unknown) =>
+    isRefusal(error, 'not-found') ? null : Promise.reject(error),
+  );
 }
 
 export async function readQuery<T>(query: Query): Promise<T[]> {

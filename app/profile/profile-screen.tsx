@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CheckInSkeleton } from '@/components/feed/check-in-card';
-import { PagedList } from '@/components/feed/paged-list';
+import { PagedList } from '@/components/ui/paged-list';
 import { OwnOverview } from '@/components/profile/own-overview';
 import { RECORD_PART_NAMES, RecordRow, RowlessRecord } from '@/components/profile/record';
 import { StrainLogHeader } from '@/components/strains/strain-log-header';
-import { ChipStrip } from '@/components/ui/chip';
-import { ChipChoice } from '@/components/ui/choices';
+import { Segmented } from '@/components/ui/choices';
 import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/tokens';
@@ -62,17 +61,15 @@ export function ProfileScreen(): ReactNode {
               >
                 <OwnOverview offline={offline || record.offline} />
               </View>
-              <ChipStrip>
-                <ChipChoice
-                  label="Your record"
-                  options={RECORD_PART_NAMES}
-                  value={part}
-                  onChange={(chosen) => {
-                    setPart(chosen);
-                    raiseRecord();
-                  }}
-                />
-              </ChipStrip>
+              <Segmented
+                label="Your record"
+                options={RECORD_PART_NAMES}
+                value={part}
+                onChange={(chosen) => {
+                  setPart(chosen);
+                  raiseRecord();
+                }}
+              />
               {part === 'strains' && <StrainLogHeader log={record.strainLog} onSearch={raiseRecord} />}
             </Column>
           }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PagedList } from '@/components/feed/paged-list';
+import { PagedList } from '@/components/ui/paged-list';
 import { NotificationRow } from '@/components/notifications/notification-row';
 import { OfflineBadge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';

@@ -4,7 +4,7 @@ import { SPACE } from '@/constants/tokens';
 import type { CheckIn } from '@/domain/check-ins/check-in';
 import { Column } from '../ui/layout';
 import { CheckInCard, CheckInSkeleton } from './check-in-card';
-import { PagedList } from './paged-list';
+import { PagedList } from '../ui/paged-list';
 
 function renderCheckIn({ item }: { item: CheckIn }): ReactElement {
   return (

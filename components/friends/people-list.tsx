@@ -4,7 +4,7 @@ import { SPACE } from '@/constants/tokens';
 import { useMember } from '@/contexts/member';
 import type { Profile } from '@/domain/accounts/user';
 import { Byline } from '../feed/byline';
-import { PagedList } from '../feed/paged-list';
+import { PagedList } from '../ui/paged-list';
 import { Text } from '../ui/text';
 import { FriendButtons } from './friend-buttons';
 import { MemberMenu } from './member-menu';

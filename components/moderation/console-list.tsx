@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import type { Paged } from '@/hooks/data/use-paged';
-import { PagedList } from '../feed/paged-list';
+import { PagedList } from '../ui/paged-list';
 
 interface Props<Item> {
   list: Paged<Item>;

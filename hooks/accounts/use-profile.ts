@@ -1,9 +1,10 @@
 import { type QueryKey, useQueries } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useAdapters } from '@/contexts/adapters';
 import { useMember } from '@/contexts/member';
 import type { Profile } from '@/domain/accounts/user';
 import type { Connection } from '@/services/connection';
-import { readIfAllowed } from '@/services/withheld';
+import { readIfAllowed } from '@/services/firestore';
 import type { Loaded } from '../data/loaded';
 import { useFetched } from '../data/use-fetched';
 
@@ -31,6 +32,18 @@ export function useProfile(userId: string): Loaded<Profile | null> {
   const known = useKnownCard()(userId);
   const card = useFetched(queryKey, queryFn, { enabled: known === undefined });
   return known === undefined ? card : { ...card, data: known, error: null };
+}
+
+/** Returns a function that starts reading a card which is about to be shown. */
+export function usePrefetchProfile(): (userId: string) => void {
+  const { connection } = useAdapters();
+  const { me, cache } = useMember();
+  return useCallback(
+    (userId) => {
+      if (userId !== me.id) void cache.queries.prefetchQuery(cardQuery(connection, userId));
+    },
+    [connection, cache, me.id],
+  );
 }
 
 /** The cards that have loaded so far, without those of members who are blocked or gone. */

@@ -4,7 +4,7 @@ import { useMember } from '@/contexts/member';
 import type { CheckIn } from '@/domain/check-ins/check-in';
 import { reaches } from '@/domain/feed/audience';
 import { FeedReader } from '@/services/feed';
-import { PROFILES_KEY } from '../accounts/use-profile';
+import { PROFILES_KEY, usePrefetchProfile } from '../accounts/use-profile';
 import { useOutdate } from '../data/use-action';
 import { useLive } from '../data/use-live';
 import type { Paged } from '../data/use-paged';
@@ -20,7 +20,8 @@ export function useFeed(): Feed {
   const { connection } = useAdapters();
   const { me, circle } = useMember();
   const outdate = useOutdate();
-  const [reader, setReader] = useState(() => new FeedReader(connection, me.id));
+  const prefetchProfile = usePrefetchProfile();
+  const [reader, setReader] = useState(() => new FeedReader(connection, me.id, prefetchProfile));
   const live = useLive('feed', reader.watch, { active: useInView() });
   const view = live.data;
   const [pulledOn, setPulledOn] = useState<typeof view | null>(null);
@@ -37,8 +38,8 @@ export function useFeed(): Feed {
     refreshing: pulledOn === view && !live.offline && !live.error,
     refresh: useCallback(() => {
       setPulledOn(view);
-      setReader(new FeedReader(connection, me.id));
+      setReader(new FeedReader(connection, me.id, prefetchProfile));
       outdate(PROFILES_KEY);
-    }, [view, connection, me.id, outdate]),
+    }, [view, connection, me.id, prefetchProfile, outdate]),
   };
 }

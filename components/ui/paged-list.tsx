@@ -7,8 +7,8 @@ import { useTheme } from '@/contexts/theme';
 import { messageOf } from '@/domain/refusal';
 import type { Loaded } from '@/hooks/data/loaded';
 import type { Paged } from '@/hooks/data/use-paged';
-import { Notice } from '../ui/notice';
-import { WhenLoaded } from '../ui/when-loaded';
+import { Notice } from './notice';
+import { WhenLoaded } from './when-loaded';
 
 type Source<Item> = Loaded<Item[]> & Partial<Pick<Paged<Item>, 'hasMore' | 'loadMore'>>;
 
