@@ -34,6 +34,14 @@ module.exports = defineConfig([
     },
   },
   {
+    // A release build runs every `import` of a view at once, so screens are required when they open.
+    files: ['app/*/index.ts', 'app/navigation/*-navigator.tsx'],
+    rules: {
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['-screen$'] }],
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+    },
+  },
+  {
     files: ['{app,components,hooks,contexts,domain}/**'],
     ignores: TESTS,
     rules: {

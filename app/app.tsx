@@ -8,7 +8,7 @@ import { createQueryClient } from '@/storage/member-cache';
 import { VisitorNavigator } from './navigation/visitor-navigator';
 import { Shell } from './shell';
 
-// Most of the app lies behind sign-in, and the first screen need not wait for it.
+// Most of the app lies behind sign-in, Reanimated and gestures included, and the first screen need not wait for it.
 const SignedIn = lazy(async () => ({ default: (await import('./signed-in')).SignedIn }));
 
 function Entrance(): ReactNode {

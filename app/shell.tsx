@@ -6,9 +6,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { CelebrationHost } from '@/components/feedback/celebration-host';
 import { ConfirmHost } from '@/components/feedback/confirm-host';
 import { ErrorBoundary } from '@/components/feedback/error-boundary';
 import { Interlude } from '@/components/feedback/interlude';
@@ -26,16 +24,13 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
   // A browser lays text out again when its font arrives. A phone does not, so it waits.
   const ready = Platform.OS === 'web' || fontsLoaded || fontError !== null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeProvider>
-          <StatusBar />
-          <ErrorBoundary>{ready ? children : <Interlude />}</ErrorBoundary>
-          <CelebrationHost />
-          <ToastHost />
-          <ConfirmHost />
-        </ThemeProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeProvider>
+        <StatusBar />
+        <ErrorBoundary>{ready ? children : <Interlude />}</ErrorBoundary>
+        <ToastHost />
+        <ConfirmHost />
+      </ThemeProvider>
+    </SafeAreaProvider>
   );
 }

@@ -1,5 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { CelebrationHost } from '@/components/feedback/celebration-host';
 import { Interlude } from '@/components/feedback/interlude';
 import { Button } from '@/components/ui/button';
 import { LoadFailure } from '@/components/ui/when-loaded';
@@ -43,14 +45,17 @@ export function SignedIn({ userId }: { userId: string }): ReactNode {
   const me = account.data;
   return (
     <QueryClientProvider client={cache.queries}>
-      {me === undefined && <Waiting on={account} />}
-      {me === null && <ProfileSetupScreen />}
-      {me &&
-        (me.deleteAt === null ? (
-          <MemberApp me={me} cache={cache} offline={account.offline} />
-        ) : (
-          <LeavingScreen closed={me.closed} deleteAt={me.deleteAt} />
-        ))}
+      <GestureHandlerRootView>
+        {me === undefined && <Waiting on={account} />}
+        {me === null && <ProfileSetupScreen />}
+        {me &&
+          (me.deleteAt === null ? (
+            <MemberApp me={me} cache={cache} offline={account.offline} />
+          ) : (
+            <LeavingScreen closed={me.closed} deleteAt={me.deleteAt} />
+          ))}
+        <CelebrationHost />
+      </GestureHandlerRootView>
     </QueryClientProvider>
   );
 }

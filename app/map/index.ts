@@ -1,8 +1,11 @@
 import type { AppArea } from '../navigation/area';
-import { MapScreen } from './map-screen';
-import { SearchScreen } from './search-screen';
 
 export const map: AppArea = {
-  tabs: { Map: () => MapScreen },
-  screens: { Search: { screen: () => SearchScreen, path: 'search' } },
+  tabs: { Map: () => (require('./map-screen') as typeof import('./map-screen')).MapScreen },
+  screens: {
+    Search: {
+      screen: () => (require('./search-screen') as typeof import('./search-screen')).SearchScreen,
+      path: 'search',
+    },
+  },
 };

@@ -2,10 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useAgeGate } from '@/hooks/accounts/use-age-gate';
-import { ArticleScreen } from '../settings/article-screen';
-import { ResetPasswordScreen } from '../welcome/reset-password-screen';
 import type { VisitorRoutes } from '../welcome/routes';
-import { SignInScreen } from '../welcome/sign-in-screen';
 import { TurnedAwayScreen } from '../welcome/turned-away-screen';
 import { WelcomeScreen } from '../welcome/welcome-screen';
 import { useNavigationTheme } from './use-navigation-theme';
@@ -20,9 +17,26 @@ export function VisitorNavigator(): ReactNode {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
-        <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
-        <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
-        <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
+        <Stack.Screen
+          name="SignIn"
+          getComponent={() =>
+            (require('../welcome/sign-in-screen') as typeof import('../welcome/sign-in-screen')).SignInScreen
+          }
+        />
+        <Stack.Screen
+          name="ResetPassword"
+          getComponent={() =>
+            (require('../welcome/reset-password-screen') as typeof import('../welcome/reset-password-screen'))
+              .ResetPasswordScreen
+          }
+        />
+        <Stack.Screen
+          name="Article"
+          getComponent={() =>
+            (require('../settings/article-screen') as typeof import('../settings/article-screen'))
+              .ArticleScreen
+          }
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,15 +1,24 @@
 import { AchievementHerald } from '@/components/achievements/achievement-herald';
 import type { AppArea } from '../navigation/area';
-import { AchievementsScreen } from './achievements-screen';
-import { EditProfileScreen } from './edit-profile-screen';
-import { LeaderboardScreen } from './leaderboard-screen';
-import { ProfileScreen } from './profile-screen';
 
 export const profile: AppArea = {
-  tabs: { Leaderboard: () => LeaderboardScreen, Profile: () => ProfileScreen },
+  tabs: {
+    Leaderboard: () =>
+      (require('./leaderboard-screen') as typeof import('./leaderboard-screen')).LeaderboardScreen,
+    Profile: () => (require('./profile-screen') as typeof import('./profile-screen')).ProfileScreen,
+  },
   screens: {
-    Achievements: { screen: () => AchievementsScreen, path: 'achievements' },
-    EditProfile: { screen: () => EditProfileScreen, path: 'profile/edit', rises: true },
+    Achievements: {
+      screen: () =>
+        (require('./achievements-screen') as typeof import('./achievements-screen')).AchievementsScreen,
+      path: 'achievements',
+    },
+    EditProfile: {
+      screen: () =>
+        (require('./edit-profile-screen') as typeof import('./edit-profile-screen')).EditProfileScreen,
+      path: 'profile/edit',
+      rises: true,
+    },
   },
   Resident: AchievementHerald,
 };

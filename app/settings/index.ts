@@ -1,12 +1,19 @@
 import type { AppArea } from '../navigation/area';
-import { ArticleScreen } from './article-screen';
-import { DeleteAccountScreen } from './delete-account-screen';
-import { SettingsScreen } from './settings-screen';
 
 export const settings: AppArea = {
   screens: {
-    Settings: { screen: () => SettingsScreen, path: 'settings' },
-    Article: { screen: () => ArticleScreen, path: 'about/:name' },
-    DeleteAccount: { screen: () => DeleteAccountScreen, path: 'settings/delete-account' },
+    Settings: {
+      screen: () => (require('./settings-screen') as typeof import('./settings-screen')).SettingsScreen,
+      path: 'settings',
+    },
+    Article: {
+      screen: () => (require('./article-screen') as typeof import('./article-screen')).ArticleScreen,
+      path: 'about/:name',
+    },
+    DeleteAccount: {
+      screen: () =>
+        (require('./delete-account-screen') as typeof import('./delete-account-screen')).DeleteAccountScreen,
+      path: 'settings/delete-account',
+    },
   },
 };

@@ -1,14 +1,21 @@
 import type { AppArea } from '../navigation/area';
-import { BudsHistoryScreen } from './buds-history-screen';
-import { FittingRoomScreen } from './fitting-room-screen';
-import { StoreScreen } from './store-screen';
-import { WardrobeScreen } from './wardrobe-screen';
 
 export const store: AppArea = {
-  tabs: { Store: () => StoreScreen },
+  tabs: { Store: () => (require('./store-screen') as typeof import('./store-screen')).StoreScreen },
   screens: {
-    FittingRoom: { screen: () => FittingRoomScreen, path: 'store/:itemId' },
-    Wardrobe: { screen: () => WardrobeScreen, path: 'wardrobe' },
-    BudsHistory: { screen: () => BudsHistoryScreen, path: 'buds' },
+    FittingRoom: {
+      screen: () =>
+        (require('./fitting-room-screen') as typeof import('./fitting-room-screen')).FittingRoomScreen,
+      path: 'store/:itemId',
+    },
+    Wardrobe: {
+      screen: () => (require('./wardrobe-screen') as typeof import('./wardrobe-screen')).WardrobeScreen,
+      path: 'wardrobe',
+    },
+    BudsHistory: {
+      screen: () =>
+        (require('./buds-history-screen') as typeof import('./buds-history-screen')).BudsHistoryScreen,
+      path: 'buds',
+    },
   },
 };

@@ -1,11 +1,20 @@
 import type { AppArea } from '../navigation/area';
-import { NewZoneScreen, ZoneEditorScreen } from './zone-editor-screen';
-import { ZonesScreen } from './zones-screen';
 
 export const zones: AppArea = {
   screens: {
-    Zones: { screen: () => ZonesScreen, path: 'zones' },
-    NewZone: { screen: () => NewZoneScreen, path: 'zones/new', rises: true },
-    ZoneEditor: { screen: () => ZoneEditorScreen, path: 'zones/:zoneId' },
+    Zones: {
+      screen: () => (require('./zones-screen') as typeof import('./zones-screen')).ZonesScreen,
+      path: 'zones',
+    },
+    NewZone: {
+      screen: () => (require('./zone-editor-screen') as typeof import('./zone-editor-screen')).NewZoneScreen,
+      path: 'zones/new',
+      rises: true,
+    },
+    ZoneEditor: {
+      screen: () =>
+        (require('./zone-editor-screen') as typeof import('./zone-editor-screen')).ZoneEditorScreen,
+      path: 'zones/:zoneId',
+    },
   },
 };

@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATION, FLOATING, SPACE } from '@/constants/tokens';
 import { type Toast, useToast } from '@/hooks/feedback/toast';
@@ -9,6 +8,7 @@ import { Icon } from '../ui/icon';
 import { Card, Column, Row } from '../ui/layout';
 import { ProgressBar } from '../ui/progress-bar';
 import { Text } from '../ui/text';
+import { DropIn } from './drop-in';
 
 const ICONS: Record<Toast['tone'], ReactNode> = {
   success: <Icon name="checkmark-circle" size={26} color="success" />,
@@ -29,12 +29,7 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   return (
-    <Animated.View
-      key={toast.title}
-      role="status"
-      entering={FadeInUp}
-      style={[styles.toast, { top: top + SPACE.gap }]}
-    >
+    <DropIn key={toast.title} role="status" style={[styles.toast, { top: top + SPACE.gap }]}>
       <Card style={FLOATING}>
         <Row gap={SPACE.gap}>
           {ICONS[toast.tone]}
@@ -51,7 +46,7 @@ export function ToastHost(): ReactNode {
           </Column>
         </Row>
       </Card>
-    </Animated.View>
+    </DropIn>
   );
 }
 

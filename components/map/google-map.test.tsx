@@ -1,5 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { nativeMap } from '@/test/support/native-maps';
 import { GoogleMap } from './google-map';
 
@@ -86,17 +87,46 @@ test('it reports its first view, and mends a negative span at the antimeridian',
   });
 });
 
-test('a tap on a marker is not a tap on the map, and a move is animated', () => {
+test('a tap on a marker is not a tap on the map, and a move is animated', async () => {
   const [onPress, ref] = [jest.fn(), createRef()];
   render(<GoogleMap ref={ref} initialCamera={camera} onPress={onPress} />);
   const coordinate = { latitude: 1, longitude: 2 };
   fireEvent.press(screen.getByTestId('map'), { nativeEvent: { coordinate, action: 'marker-press' } });
   fireEvent.press(screen.getByTestId('map'), { nativeEvent: { coordinate } });
-  ref.current.moveTo({ lat: 1, lng: 2, zoom: 12 });
+  await ref.current.moveTo({ lat: 1, lng: 2, zoom: 12 });
 
   expect(onPress.mock.calls).toEqual([[{ lat: 1, lng: 2 }]]);
   expect(nativeMap.animateCamera).toHaveBeenCalledWith(
     expect.objectContaining({ center: coordinate, zoom: 12 }),
     { duration: 350 },
   );
+});
+
+test('a zone whose corner was dragged is a new native polygon', () => {
+  const withCorner = (corner) => (
+    <GoogleMap
+      initialCamera={camera}
+      zones={[
+        {
+          id: 'z',
+          bounds: { south: 50, north: 52, west: 6, east: 8 },
+          polygon: { coordinates: [[[6, 50], [8, 50], corner, [6, 50]]] },
+        },
+      ]}
+    />
+  );
+  const { rerender } = render(withCorner([6, 52]));
+  const first = screen.getByTestId('polygon');
+  rerender(withCorner([6, 52]));
+  expect(screen.getByTestId('polygon') === first).toBe(true);
+  rerender(withCorner([7, 52]));
+  expect(screen.getByTestId('polygon') === first).toBe(false);
+});
+
+test('with Reduce Motion, a move is a jump', async () => {
+  const ref = createRef();
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+  render(<GoogleMap ref={ref} initialCamera={camera} />);
+  await ref.current.moveTo({ lat: 1, lng: 2, zoom: 9 });
+  expect(nativeMap.setCamera).toHaveBeenCalledWith(expect.objectContaining({ zoom: 9 }));
 });

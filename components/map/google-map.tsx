@@ -1,8 +1,7 @@
 import type { Position } from 'geojson';
 import { memo, type ReactNode, useImperativeHandle, useMemo, useRef } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, { type LatLng, type MapMarker, Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 import { tint } from '@/constants/theme';
 import { DURATION } from '@/constants/tokens';
 import type { MapViewProps } from '@/contexts/map-view';
@@ -70,13 +69,12 @@ export function GoogleMap({
 }: MapViewProps): ReactNode {
   const { colors, scheme } = useTheme();
   const { width } = useWindowDimensions();
-  const reducedMotion = useReducedMotion();
   const map = useRef<MapView>(null);
   const shaded = useMemo(() => shadeZones(zones ?? []), [zones]);
 
   useImperativeHandle(ref, () => ({
-    moveTo(camera) {
-      if (reducedMotion) map.current?.setCamera(toNativeCamera(camera));
+    async moveTo(camera) {
+      if (await AccessibilityInfo.isReduceMotionEnabled()) map.current?.setCamera(toNativeCamera(camera));
       else map.current?.animateCamera(toNativeCamera(camera), { duration: DURATION.mapMove });
     },
   }));

@@ -4,11 +4,13 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING, RADIUS, SPACE } from '@/constants/tokens';
+import { TextEntryContext } from '@/contexts/text-entry';
 import { useTheme } from '@/contexts/theme';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -25,6 +27,9 @@ interface Props {
   onClose(): void;
   children: ReactNode;
 }
+
+/** A sheet rises above the keyboard only for its own kind of input, which browsers cannot run. */
+const IN_A_SHEET = { Entry: (Platform.OS === 'web' ? TextInput : BottomSheetTextInput) as typeof TextInput };
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
@@ -97,7 +102,7 @@ export function Sheet({ title, bare, seeThrough, mostHeight, onClose, children }
               <IconButton icon="close" label="Close" onPress={onClose} style={styles.close} />
             </Row>
           )}
-          {children}
+          <TextEntryContext value={IN_A_SHEET}>{children}</TextEntryContext>
         </Column>
       </BottomSheetScrollView>
     </BottomSheetModal>

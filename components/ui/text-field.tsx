@@ -1,8 +1,8 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { FONT, SPACE } from '@/constants/tokens';
+import { TextEntryContext } from '@/contexts/text-entry';
 import { useTheme } from '@/contexts/theme';
 import { textLength } from '@/domain/text';
 import { Field, type FieldProps, InputBox } from './field';
@@ -20,9 +20,7 @@ interface InputProps extends TextInputProps {
 function Input({ label, invalid, leading, trailing, onFocus, onBlur, ...props }: InputProps): ReactNode {
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
-  // A sheet rises above the keyboard only for its own kind of input, which browsers cannot run.
-  const inSheet = useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
-  const Entry = (inSheet ? BottomSheetTextInput : TextInput) as typeof TextInput;
+  const { Entry } = use(TextEntryContext);
   return (
     <InputBox focused={focused} invalid={invalid}>
       {leading}

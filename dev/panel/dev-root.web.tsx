@@ -5,8 +5,8 @@ import { Shell } from '@/app/shell';
 import { ThemeProvider, useTheme, useThemeChoice } from '@/contexts/theme';
 import { DevApp } from '../client/dev-app';
 import { useDevState } from '../client/dev-state';
-import { DevPanel } from './dev-panel';
 
+const DevPanel = lazy(async () => ({ default: (await import('./dev-panel')).DevPanel }));
 const CosmeticsPage = lazy(async () => ({
   default: (await import('../cosmetics/cosmetics-page')).CosmeticsPage,
 }));
