@@ -68,7 +68,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth, paddingTop: 6 },
-  tab: { flex: 1, alignItems: 'center', gap: 2 },
+  tab: { flex: 1, minHeight: 48, alignItems: 'center', gap: 2 },
   dot: {
     position: 'absolute',
     top: 0,
