@@ -56,6 +56,11 @@ export function textLength(text: string): number {
   return Array.from(text).length;
 }
 
+/** A whole number as "12,345". `toLocaleString` would set up a native formatter at every call. */
+export function grouped(whole: number): string {
+  return String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  return `${grouped(count)} ${count === 1 ? one : many}`;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Profile } from '@/domain/accounts/user';
 import { rankTitle, xpText } from '@/domain/rewards/ranks';
+import { grouped } from '@/domain/text';
 import { Avatar } from '../cosmetics/avatar';
 import { StyledName } from '../cosmetics/styled-name';
 import { Column, Row } from '../ui/layout';
@@ -20,7 +21,7 @@ export function LeaderboardRow({ person, position, xp, detail }: Props): ReactNo
   return (
     <Row gap={14} style={styles.row}>
       <Text variant="label" color="muted" centred style={[styles.figure, styles.position]}>
-        {position?.toLocaleString('en') ?? '–'}
+        {position ? grouped(position) : '–'}
       </Text>
       <Avatar person={person} size={40} />
       <Column grow gap={0}>

@@ -5,7 +5,7 @@ import { SPACE } from '@/constants/tokens';
 import { useMember } from '@/contexts/member';
 import { useTheme } from '@/contexts/theme';
 import { rankProgress, xpText } from '@/domain/rewards/ranks';
-import { counted } from '@/domain/text';
+import { counted, grouped } from '@/domain/text';
 import { RankSheet } from '../rewards/rank-sheet';
 import { BudsAmount } from '../ui/buds';
 import { Card, Row } from '../ui/layout';
@@ -20,7 +20,7 @@ export function ProgressCard(): ReactNode {
   const { xp, rank, buds } = useMember().me;
   const [showingRanks, setShowingRanks] = useState(false);
   const { share, missing } = rankProgress(xp);
-  const toNext = `${missing.toLocaleString('en')} to rank ${rank + 1}`;
+  const toNext = `${grouped(missing)} to rank ${rank + 1}`;
   return (
     <Card gap={0} style={styles.card}>
       <Touchable

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SPACE } from '@/constants/tokens';
 import { STRAIN_TYPE_NAMES, type StrainLogEntry } from '@/domain/strains/strain';
-import { counted } from '@/domain/text';
+import { counted, grouped } from '@/domain/text';
 import { formatDate } from '@/services/locale';
 import { Column, Row } from '../ui/layout';
 import { IconTile } from '../ui/list';
@@ -25,7 +25,7 @@ export function StrainRow({ entry }: { entry: StrainLogEntry }): ReactNode {
         </Text>
       </Column>
       <Text variant="heading">
-        {entry.count.toLocaleString('en')}
+        {grouped(entry.count)}
         <Text variant="label" color="muted">
           ×
         </Text>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { SPACE, type TextVariant, TYPE } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
-import { counted } from '@/domain/text';
+import { counted, grouped } from '@/domain/text';
 import { Row } from './layout';
 import { Text } from './text';
 
@@ -31,7 +31,7 @@ export function BudsAmount({
     <Row accessible role="img" aria-label={counted(amount, 'Bud')} gap={SPACE.tight}>
       <BudsIcon size={TYPE[variant].fontSize + 2} />
       <Text variant={variant} color="success">
-        {amount.toLocaleString('en')}
+        {grouped(amount)}
       </Text>
     </Row>
   );

@@ -3,6 +3,7 @@ import type { Profile } from '../accounts/user';
 import { action } from '../action';
 import { feedActions } from '../feed/contract';
 import { id, line } from '../fields';
+import { grouped } from '../text';
 import type { Millis } from '../time';
 import { MOST_FRIENDS } from './friendship';
 import { SEARCH_LENGTH } from './handle-search';
@@ -39,6 +40,6 @@ export const friendActions = {
 };
 
 export const friendRefusals = {
-  'too-many-friends': `You have ${MOST_FRIENDS.toLocaleString('en')} friends, which is the most. Remove one to add another.`,
+  'too-many-friends': `You have ${grouped(MOST_FRIENDS)} friends, which is the most. Remove one to add another.`,
   'their-friends-full': "They can't add any more friends.",
 };

@@ -1,10 +1,12 @@
+import { grouped } from '../text';
+
 type Units = 'metric' | 'imperial';
 
 const METRES_PER_MILE = 1609.344;
 const FEET_PER_METRE = 3.28084;
 
 function coarse(value: number): string {
-  return value < 9.95 ? value.toFixed(1) : Math.round(value).toLocaleString('en');
+  return value < 9.95 ? value.toFixed(1) : grouped(Math.round(value));
 }
 
 export function distanceText(metres: number, units: Units): string {

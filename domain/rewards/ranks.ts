@@ -1,3 +1,5 @@
+import { grouped } from '../text';
+
 const XP_STEP = 100;
 
 export function rankFor(xp: number): number {
@@ -36,5 +38,5 @@ export function rankProgress(xp: number): { share: number; missing: number } {
 }
 
 export function xpText(xp: number): string {
-  return `${xp.toLocaleString('en')} XP`;
+  return `${grouped(xp)} XP`;
 }
