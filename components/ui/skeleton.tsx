@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import type { DimensionValue } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { SPACE } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { Column, Row } from './layout';
@@ -13,9 +13,7 @@ interface Props {
 
 export function Skeleton({ width = '100%', height, radius = 8 }: Props): ReactNode {
   const { colors } = useTheme();
-  const opacity = useSharedValue(1);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const pulse = !useReducedMotion() && animated.pulse;
   return (
     <Animated.View
       testID="skeleton"
@@ -40,3 +38,13 @@ export function SkeletonRows({ count = 5 }: { count?: number }): ReactNode {
     </Column>
   );
 }
+
+const animated = css.create({
+  pulse: {
+    animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+    animationDuration: 800,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
+  },
+});
