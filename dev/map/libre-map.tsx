@@ -1,5 +1,5 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { Map as LibreGl } from 'maplibre-gl';
+import { type GeoJSONSource, Map as LibreGl } from 'maplibre-gl';
 import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { Image } from 'react-native';
 import { ClusterBubble, clusterLabel } from '@/components/map/cluster-bubble';
@@ -19,7 +19,7 @@ import { normaliseBounds } from '@/domain/geo/bounds';
 import type { Point } from '@/domain/geo/point';
 import { listenForPresses } from './libre-gestures';
 import { LibreMarker } from './libre-marker';
-import { libreStyle } from './libre-style';
+import { libreStyle, townsIn, zoneFeatures } from './libre-style';
 
 /** MapLibre's tiles are twice the size of Google's, so its zoom is one less. */
 function toLibre({ lat, lng, zoom }: Camera): { center: Point; zoom: number } {
@@ -47,12 +47,11 @@ export function LibreMap({
   const [opening] = useState({
     ...toLibre(initialCamera),
     interactive: !still,
-    style: libreStyle(scheme, []),
+    style: libreStyle(scheme),
   });
 
   const reportPress = useEffectEvent((kind: 'onPress' | 'onLongPress', point: Point) => on[kind]?.(point));
   const reportViewport = useEffectEvent((from: LibreGl) => {
-    // A screen that is covered by another has no size.
     if (from.getContainer().clientWidth === 0) return;
     const edges = from.getBounds();
     const bounds = normaliseBounds({
@@ -61,6 +60,7 @@ export function LibreMap({
       north: edges.getNorth(),
       east: edges.getEast(),
     });
+    from.getSource<GeoJSONSource>('towns')?.setData(townsIn(bounds));
     on.onViewportChange?.({ ...from.getCenter().wrap(), zoom: from.getZoom() + 1, bounds });
   });
 
@@ -74,7 +74,15 @@ export function LibreMap({
       touchPitch: false,
       fadeDuration: 0,
       maxZoom: 20,
+      trackResize: false,
     });
+    // A covered screen has no size. Left to itself, MapLibre would draw everything again at a default size.
+    const resizing = new ResizeObserver(() => {
+      const [{ clientWidth, clientHeight }, { style }] = [created.getContainer(), created.getCanvas()];
+      if (clientWidth > 0 && (style.width !== `${clientWidth}px` || style.height !== `${clientHeight}px`))
+        created.resize();
+    });
+    resizing.observe(container.current);
     instance.current = created;
     created.touchZoomRotate.disableRotation();
     listenForPresses(created, reportPress);
@@ -85,12 +93,22 @@ export function LibreMap({
       setMap(created);
       reportViewport(created);
     });
-    return () => created.remove();
+    return () => {
+      resizing.disconnect();
+      created.remove();
+    };
   }, [opening]);
 
+  // The sources stay, or the whole town would be fetched and tiled again.
   useEffect(() => {
-    map?.setStyle(libreStyle(scheme, zones ?? []));
-  }, [map, scheme, zones]);
+    map?.setStyle(libreStyle(scheme), {
+      transformStyle: (old, next) => ({ ...next, sources: (old ?? next).sources }),
+    });
+  }, [map, scheme]);
+
+  useEffect(() => {
+    map?.getSource<GeoJSONSource>('zones')?.setData(zoneFeatures(zones ?? []));
+  }, [map, zones]);
 
   useImperativeHandle(ref, () => ({
     moveTo: (camera) => instance.current?.easeTo({ ...toLibre(camera), duration: DURATION.mapMove }),

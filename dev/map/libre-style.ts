@@ -1,8 +1,10 @@
+import type { FeatureCollection } from 'geojson';
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
 import { shadeZones } from '@/components/map/zone-shade';
 import { MAP_COLORS } from '@/constants/map-colors';
 import { COLORS, type Scheme } from '@/constants/theme';
 import { FONT } from '@/constants/tokens';
+import type { Bounds } from '@/domain/geo/bounds';
 import type { ZoneShape } from '@/domain/zones/zone';
 import { FILE_SERVER } from '../client/address';
 
@@ -41,12 +43,32 @@ function line(
   };
 }
 
-/** The browser map: the sample folder's layers over the world's coasts and borders, and the zones on top. */
-export function libreStyle(scheme: Scheme, zones: ZoneShape[]): StyleSpecification {
+const NOTHING_YET: FeatureCollection = { type: 'FeatureCollection', features: [] };
+
+/** The data of the style's `towns` source. */
+export function townsIn({ west, south, east, north }: Bounds): string {
+  return `${FILE_SERVER}/towns/${[west, south, east, north].join()}`;
+}
+
+/** The data of the style's `zones` source. */
+export function zoneFeatures(zones: ZoneShape[]): FeatureCollection {
+  return {
+    type: 'FeatureCollection',
+    features: shadeZones(zones).map(({ zone, ...properties }) => ({
+      type: 'Feature',
+      geometry: zone.polygon,
+      properties,
+    })),
+  };
+}
+
+/** The browser map: the sample folder's layers over the world's coasts, borders and towns, and the zones on top. */
+export function libreStyle(scheme: Scheme): StyleSpecification {
   const paint = MAP_COLORS[scheme];
   const { danger } = COLORS[scheme];
   const streets = only('LineString', 'road', 'residential', 'pedestrian', 'tertiary');
   const mainRoads = only('LineString', 'road', 'secondary', 'primary', 'motorway');
+  const lettering = { 'text-color': paint.label, 'text-halo-color': paint.land, 'text-halo-width': 1.2 };
   const names = (
     id: string,
     filter: ExpressionSpecification,
@@ -65,7 +87,7 @@ export function libreStyle(scheme: Scheme, zones: ZoneShape[]): StyleSpecificati
       'text-size': 11,
       'text-padding': 14,
     },
-    paint: { 'text-color': paint.label, 'text-halo-color': paint.land, 'text-halo-width': 1.2 },
+    paint: lettering,
   });
 
   return {
@@ -74,17 +96,8 @@ export function libreStyle(scheme: Scheme, zones: ZoneShape[]): StyleSpecificati
       world: { type: 'geojson', data: `${FILE_SERVER}/world.geojson`, maxzoom: 7 },
       town: { type: 'geojson', data: `${FILE_SERVER}/sample/basemap.geojson`, maxzoom: 15 },
       buildings: { type: 'geojson', data: `${FILE_SERVER}/sample/buildings.geojson`, maxzoom: 15 },
-      zones: {
-        type: 'geojson',
-        data: {
-          type: 'FeatureCollection',
-          features: shadeZones(zones).map(({ zone, ...properties }) => ({
-            type: 'Feature',
-            geometry: zone.polygon,
-            properties,
-          })),
-        },
-      },
+      zones: { type: 'geojson', data: NOTHING_YET },
+      towns: { type: 'geojson', data: NOTHING_YET },
     },
     layers: [
       // Close up, the coarse coastline would put harbour towns in the sea.
@@ -133,6 +146,18 @@ export function libreStyle(scheme: Scheme, zones: ZoneShape[]): StyleSpecificati
       },
       names('street-names', ['any', only('LineString', 'road'), only('LineString', 'water')], 'line', 14),
       names('park-names', only('Polygon', 'green'), 'point', 12.5),
+      {
+        id: 'town-names',
+        type: 'symbol',
+        source: 'towns',
+        layout: {
+          'text-field': ['get', 'name'],
+          'text-font': [FONT.semibold],
+          'text-size': ['interpolate', ['linear'], ['get', 'weight'], 5, 12, 6.5, 18],
+          'text-padding': 10,
+        },
+        paint: lettering,
+      },
     ],
   };
 }
