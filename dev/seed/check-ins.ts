@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { ActionInput } from '@/domain/actions';
 import { STRAINS } from '@/domain/strains/catalogue';
 import { DAY, MINUTE } from '@/domain/time';
+import { awardAchievements } from '@/functions/achievements/award';
+import { read } from '@/functions/core/reads';
 import { samplePhotoFiles } from './sample-folder';
 import { type Stage, standingAt } from './stage';
 import { uploadPhoto } from './upload-photo';
@@ -49,6 +51,13 @@ async function outing(
   };
 }
 
+/** The other triggers can wait, but an achievement takes its date from the moment that it is awarded. */
+async function checkInAndEarn(stage: Stage, userId: string, input: ActionInput<'checkIn'>): Promise<void> {
+  const [server] = await Promise.all([stage.server(), stage.act(userId, 'checkIn', input)]);
+  const account = await read(server.db.users.doc(userId));
+  await awardAchievements(server, { id: userId, before: account, after: account });
+}
+
 /** A few weeks of check-ins that end shortly before now. Members early in the list go out most. */
 export async function seedCheckIns(stage: Stage): Promise<void> {
   const { dice, memberIds } = stage;
@@ -58,7 +67,7 @@ export async function seedCheckIns(stage: Stage): Promise<void> {
     for (const [turn, userId] of out.entries()) {
       const input = await outing(stage, userId, left < 5);
       stage.now = stage.today - (left * SPAN) / ROUNDS - (out.length - turn) * 37 * MINUTE;
-      posts.push(stage.act(userId, 'checkIn', input));
+      posts.push(checkInAndEarn(stage, userId, input));
     }
     await Promise.all(posts);
   }
