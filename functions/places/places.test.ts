@@ -112,3 +112,8 @@ test('projected coordinates are refused by name, and the next call loads afresh'
   await expect(openAtlas({ localPlaces })).rejects.toThrow('"Markt" is not given as WGS 84');
   expect(findPlaces(await openAtlas({ localPlaces }), 'bonn', null)[0].name).toBe('Bonn');
 });
+
+test("a typo of a city's other name counts in a long word, but not in a short one", () => {
+  expect(first('munchne')).toMatch(/^Munich/);
+  expect(findPlaces(atlas, 'Benc', TOWN).map(({ name }) => name)).not.toContain('Vienna');
+});

@@ -8,6 +8,8 @@ import { typedKeys } from './name-keys';
 const NAME_COSTS: Record<Match, number> = { exact: 0, prefix: 2.2, typo: 3.2 };
 const REGION_COSTS: Record<Match, number> = { exact: 0.2, prefix: 1.2, typo: 2.5 };
 const OTHER_NAME_COST = 1.2;
+/** A large city has so many other names that most shorter words are one slip away from one of them. */
+const SHORTEST_OTHER_NAME_WITH_TYPO = 6;
 /** Beyond about this distance, ten times as far counts like a tenth of the size. */
 const NEARBY_KM = 20;
 const MOST_REGION_WORDS = 7;
@@ -48,10 +50,11 @@ export function rank(gazetteer: Gazetteer, words: string[], near: Point | null, 
     if (regions?.size === 0) continue;
     for (const key of typedKeys(words.slice(0, cut))) {
       lookUp(gazetteer.byName, key, (value, match) => {
-        const id = value >>> 1;
+        const [id, byOtherName] = [value >>> 1, value % 2 === 1];
+        if (byOtherName && match === 'typo' && key.length < SHORTEST_OTHER_NAME_WITH_TYPO) return;
         const regionCost = regions ? regions.get(regionIds[id] ?? 0) : 0;
         if (regionCost !== undefined)
-          consider(id, NAME_COSTS[match] + (value % 2) * OTHER_NAME_COST + regionCost);
+          consider(id, NAME_COSTS[match] + (byOtherName ? OTHER_NAME_COST : 0) + regionCost);
       });
     }
   }
