@@ -4,6 +4,7 @@ import { SPACE } from '@/constants/tokens';
 import { useAdapters } from '@/contexts/adapters';
 import type { Camera, Handle, Viewport } from '@/contexts/map-view';
 import { contains } from '@/domain/geo/bounds';
+import { spacedOut } from '@/domain/map/projection';
 import { CATEGORIES } from '@/domain/spots/spot';
 import { type Drawing, drawingOf, polygonFrom, withCornerAt, withTap } from '@/domain/zones/drawing';
 import { boundsOf } from '@/domain/zones/zone';
@@ -23,6 +24,8 @@ interface Props {
 
 /** Every handle is a native marker. */
 const MOST_HANDLES = 150;
+/** In points. Closer handles would cover each other. */
+const HANDLE_GAP = 28;
 
 function handlesOf({ tool, centre, rings }: Drawing): Handle[] {
   if (tool === 'circle') return centre ? [{ ...centre, id: 'centre', look: 'corner', label: 'Centre' }] : [];
@@ -50,8 +53,8 @@ export function DrawingMap({ board, camera, zoneId }: Props): ReactNode {
     const drawn = polygon ? [{ id: 'drawn', name: '', polygon, bounds: boundsOf(polygon) }] : [];
     return [...(others?.filter(({ id }) => id !== zoneId) ?? []), ...drawn];
   }, [drawing, others, zoneId]);
-  const handles = handlesOf(drawing).filter((handle) => viewport && contains(viewport.bounds, handle));
-  const crowded = handles.length > MOST_HANDLES;
+  const inView = handlesOf(drawing).filter((handle) => viewport && contains(viewport.bounds, handle));
+  const handles = spacedOut(inView, (viewport ?? camera).zoom, HANDLE_GAP).slice(0, MOST_HANDLES);
 
   return (
     <>
@@ -59,7 +62,7 @@ export function DrawingMap({ board, camera, zoneId }: Props): ReactNode {
         initialCamera={camera}
         {...markers}
         zones={zones}
-        handles={crowded ? [] : handles}
+        handles={handles}
         onViewportChange={setViewport}
         onPress={(point) => draw((old) => withTap(old, point))}
         onHandleMove={(id, to) =>
@@ -71,7 +74,7 @@ export function DrawingMap({ board, camera, zoneId }: Props): ReactNode {
       <Row style={styles.controls}>
         <Row grow wrap style={styles.through}>
           <Chip floating title="Other zones" chosen={showOthers} onPress={() => setShowOthers(!showOthers)} />
-          {crowded && <Badge color="text" title="Zoom in to move corners" />}
+          {handles.length < inView.length && <Badge color="text" title="Zoom in for more corners" />}
         </Row>
         <IconButton
           kind="floating"

@@ -8,7 +8,7 @@ import { markersFor } from './markers';
 import { nearList } from './near-list';
 import { loadNearby, NEARBY_M } from './nearby';
 import { asPin } from './pin';
-import { centreShowing, screenOffset } from './projection';
+import { centreShowing, screenOffset, spacedOut } from './projection';
 import { pieceTogether, tileReader } from './tiles';
 import { loadView } from './view';
 
@@ -166,4 +166,21 @@ test('a place is drawn where the centre was chosen to put it', () => {
     ),
   );
   expect(screenOffset({ lat: 0, lng: -179 }, { lat: 0, lng: 179 }, 8).x).toBeCloseTo((2 / 360) * 256 * 256);
+});
+
+test('spaced-out places keep their gap, and each one left out lies near one that is kept', () => {
+  const metres = fc.integer({ min: -300, max: 300 });
+  const place = fc.tuple(metres, metres).map((by) => offsetBy({ lat: 50, lng: 6 }, ...by));
+  fc.assert(
+    fc.property(fc.array(place, { maxLength: 40 }), fc.integer({ min: 12, max: 19 }), (places, zoom) => {
+      const kept = spacedOut(places, zoom, 28);
+      for (const one of places) {
+        const near = kept.filter(
+          (other) => Math.hypot(...Object.values(screenOffset(one, other, zoom))) < 28,
+        );
+        if (kept.includes(one)) expect(near).toEqual([one]);
+        else expect(near).not.toEqual([]);
+      }
+    }),
+  );
 });

@@ -20,6 +20,16 @@ export function screenOffset(place: Point, centre: Point, zoom: number): { x: nu
   };
 }
 
+/** Leaves out each place that would be drawn within `gap` points of one kept before it. */
+export function spacedOut<Place extends Point>(places: Place[], zoom: number, gap: number): Place[] {
+  const kept: Place[] = [];
+  for (const place of places) {
+    const offsets = kept.map((other) => screenOffset(place, other, zoom));
+    if (offsets.every(({ x, y }) => Math.hypot(x, y) >= gap)) kept.push(place);
+  }
+  return kept;
+}
+
 /** The centre at which a place is drawn `y` points below it. */
 export function centreShowing(place: Point, y: number, zoom: number): Point {
   const lat = Math.atan(Math.sinh(northing(place.lat) + y / pointsPerRadian(zoom))) / RADIANS;
