@@ -3,7 +3,7 @@ import { type Control, Controller, useWatch } from 'react-hook-form';
 import { FORM_NAMES, NOTE_MAX } from '@/domain/check-ins/check-in';
 import type { CheckInForm } from '@/domain/check-ins/contract';
 import { TagPicker } from '../friends/tag-picker';
-import { ChipChoice } from '../ui/choices';
+import { Segmented } from '../ui/choices';
 import { Field } from '../ui/field';
 import { FormField } from '../ui/text-field';
 import { StrainPicker } from './strain-picker';
@@ -31,7 +31,7 @@ export function CheckInFields({ control }: { control: Control<CheckInForm> }): R
         name="form"
         render={({ field }) => (
           <Field label="Form">
-            <ChipChoice label="Form" options={FORM_NAMES} value={field.value} onChange={field.onChange} />
+            <Segmented label="Form" options={FORM_NAMES} value={field.value} onChange={field.onChange} />
           </Field>
         )}
       />

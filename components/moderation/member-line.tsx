@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import type { Appearance } from '@/domain/accounts/user';
 import { Avatar } from '../cosmetics/avatar';
@@ -14,7 +15,7 @@ interface Props {
 
 export function MemberLine({ person, detail, children }: Props): ReactNode {
   return (
-    <Row gap={SPACE.gap}>
+    <Row gap={SPACE.card} style={styles.line}>
       <Avatar person={person} size={40} />
       <Column grow gap={0}>
         <Text variant="label">
@@ -31,3 +32,6 @@ export function MemberLine({ person, detail, children }: Props): ReactNode {
     </Row>
   );
 }
+
+// A frame reaches beyond its avatar.
+const styles = StyleSheet.create({ line: { paddingVertical: SPACE.tight } });

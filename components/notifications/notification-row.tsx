@@ -36,7 +36,7 @@ function Line({ notification, picture, buttons, children }: LineProps): ReactNod
   const now = useNow();
   const { type, opens, read, createdAt } = notification;
   const content = (
-    <Row gap={SPACE.gap} style={styles.top}>
+    <Row gap={SPACE.card} style={styles.top}>
       {picture}
       <Column grow gap={2}>
         <Text>{children}</Text>
@@ -130,5 +130,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   dot: { width: 10, height: 10, borderRadius: RADIUS.pill, marginTop: 7 },
-  buttons: { marginLeft: BYLINE_AVATAR + SPACE.gap },
+  buttons: { marginLeft: BYLINE_AVATAR + SPACE.card },
 });

@@ -31,7 +31,7 @@ export function MySpotRow({ spot }: { spot: MySpot }): ReactNode {
     <Row grow gap={SPACE.gap}>
       <SpotCover spot={spot} box={THUMB} style={styles.thumb} />
       <Column grow gap={SPACE.tight}>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {spot.name}
         </Text>
         <SpotFacts spot={spot} />

@@ -5,6 +5,7 @@ import { SPACE } from '@/constants/tokens';
 import type { SpotDetail } from '@/domain/spots/contract';
 import { textLength } from '@/domain/text';
 import { useDirections } from '@/hooks/places/use-directions';
+import { SuspensionNotice } from '../accounts/posting-notice';
 import { SpotCarousel } from '../photos/spot-carousel';
 import { OfflineBadge } from '../ui/badge';
 import { Column, Row } from '../ui/layout';
@@ -52,6 +53,7 @@ export function SpotPage({ detail, offline }: { detail: SpotDetail; offline: boo
             <SpotFacts spot={spot} />
           </Column>
           {zoneName !== null && <ZoneWarning zoneName={zoneName} />}
+          <SuspensionNotice />
           <SpotActions detail={detail} onDirections={directions.open} />
           <Column>
             {spot.description ? <Text>{spot.description}</Text> : null}

@@ -49,7 +49,13 @@ export function ItemTile({ item, chosen, mark, captioned, ...props }: Props): Re
         )}
       </View>
       {captioned && (
-        <Text variant="caption" color={chosen ? 'primary' : 'muted'} centred>
+        <Text
+          variant="caption"
+          color={chosen ? 'primary' : 'muted'}
+          maxFontSizeMultiplier={1.2}
+          centred
+          style={styles.name}
+        >
           {name}
         </Text>
       )}
@@ -59,6 +65,7 @@ export function ItemTile({ item, chosen, mark, captioned, ...props }: Props): Re
 
 const styles = StyleSheet.create({
   tile: { width: TILE_WIDTH, justifyContent: 'flex-start', gap: SPACE.tight },
+  name: { marginHorizontal: -SPACE.tight },
   outline: {
     height: TILE_WIDTH,
     padding: 2,

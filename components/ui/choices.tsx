@@ -18,7 +18,7 @@ function listed<Value extends string>(options: Record<Value, string>): [Value, s
   return Object.entries(options) as [Value, string][];
 }
 
-/** One of two to four, side by side. */
+/** One of two to five, side by side. In very large text they take a second line. */
 export function Segmented<Value extends string>({
   label,
   options,
@@ -76,8 +76,8 @@ export function ChipChoice<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS.pill },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: RADIUS.hero },
   segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
-  pill: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.pill, paddingHorizontal: SPACE.tight },
+  pill: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.pill, paddingHorizontal: 2 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.small },
 });

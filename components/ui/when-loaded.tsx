@@ -13,7 +13,7 @@ export function LoadFailure({ error, retry }: Pick<Loaded<unknown>, 'error' | 'r
       <EmptyState
         icon="cloud-offline"
         title={new Refusal('offline').message}
-        body="This will load when you're connected again."
+        body="This will load once you're connected."
         action={action}
       />
     );
