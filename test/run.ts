@@ -3,7 +3,7 @@ import { runStack } from '@/dev/stack/lifetime';
 import { findChromium, requireEmulatorTools } from '@/dev/stack/prerequisites';
 import { requireDeclaredIndexes } from './support/indexes';
 import { requireRuleCoverage } from './support/rule-coverage';
-import { run, serveExportedApp, startFreshBackend } from '@/dev/stack/test-stack';
+import { run, serveExportedApp, serveThroughMetro, startFreshBackend } from '@/dev/stack/test-stack';
 
 runStack(async () => {
   requireEmulatorTools();
@@ -24,9 +24,15 @@ runStack(async () => {
     '--testPathIgnorePatterns',
     '<rootDir>/test/',
   ]);
-  await Promise.all([startFreshBackend(), serveExportedApp()]);
+  const [stopServing] = await Promise.all([serveExportedApp(), startFreshBackend()]);
   await run('jest', ['--roots', '<rootDir>/test']);
   await run('playwright', ['test', '--project', 'screens', '--project', 'journeys']);
+
+  // A development bundle loads its modules in another way, and React checks more in it.
+  await stopServing();
+  await serveThroughMetro();
+  await run('playwright', ['test', 'dev-panel', '--project', 'journeys']);
+
   await requireDeclaredIndexes();
   await requireRuleCoverage();
   return 0;

@@ -8,11 +8,9 @@ import { emailOf, SAMPLE_MEMBERS, SAMPLE_PASSWORD } from '../seed/members';
 import { PORT_OFFSET, PORTS, SAMPLE_DIR } from '../server/environment';
 import type { InProcessBackend } from '../server/in-process';
 import { startBackend } from './backend';
-import { runStack, startChild } from './lifetime';
+import { runStack } from './lifetime';
+import { startMetro } from './metro';
 import { requireFreePorts } from './prerequisites';
-
-/** Metro cannot serve a lazy chunk from outside its root, which is dev/, so the app comes as one bundle. */
-const SERVING = { BROWSER: 'none', EXPO_NO_METRO_LAZY: '1' };
 
 /** The emulator fires no schedules. */
 async function keepSweeping(backend: InProcessBackend): Promise<never> {
@@ -42,12 +40,7 @@ runStack(async () => {
   const running: Promise<number>[] = [stopped, keepSweeping(backend)];
   if (!values['backend-only']) {
     console.log(`\nHighground is at http://localhost:${PORTS.app}\n`);
-    const reach = values.lan ? ['--lan', '--dev-client', '--scheme', 'highground'] : ['--localhost'];
-    running.push(
-      startChild('expo', ['start', 'dev', '--web', '--port', String(PORTS.app), ...reach], {
-        env: SERVING,
-      }).exited,
-    );
+    running.push(startMetro({ lan: values.lan }).exited);
   }
   return Promise.race(running);
 });

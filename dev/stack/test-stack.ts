@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import express, { static as serveFolder } from 'express';
 import { LOOPBACK } from '../ports';
 import { PORT_OFFSET, PORTS } from '../server/environment';
 import { startBackend } from './backend';
 import { startChild } from './lifetime';
+import { startMetro } from './metro';
 import { RELEASE_BUNDLING } from '@/scripts/release-bundling';
 import { Complaint } from '@/scripts/run-script';
 
@@ -21,8 +23,23 @@ export async function startFreshBackend(): Promise<void> {
   await startBackend({ host: LOOPBACK, folder: STACK_FOLDER, keepData: false });
 }
 
-/** Serves the dev entry's web build, bundled as releases are. */
-export async function serveExportedApp(): Promise<void> {
+/** Serves the dev entry as `npm run dev` does. */
+export async function serveThroughMetro(): Promise<void> {
+  const { child } = startMetro({ env: { EXPO_UNSTABLE_HEADLESS: '1' } });
+  const status = `http://localhost:${PORTS.app}/status`;
+  while (
+    !(await fetch(status).then(
+      ({ ok }) => ok,
+      () => false,
+    ))
+  ) {
+    if (child.exitCode !== null) throw new Complaint("Expo's development server did not start.");
+    await pause(500);
+  }
+}
+
+/** Serves the dev entry's web build, bundled as releases are. Returns a function that frees the port. */
+export async function serveExportedApp(): Promise<() => Promise<unknown>> {
   await run('expo', ['export', '--platform', 'web'], {
     cwd: 'dev',
     env: RELEASE_BUNDLING,
@@ -34,4 +51,5 @@ export async function serveExportedApp(): Promise<void> {
     .use((_request, response) => response.sendFile('index.html', { root }))
     .listen(PORTS.app, LOOPBACK);
   await once(server, 'listening');
+  return () => once(server.close(), 'close');
 }
