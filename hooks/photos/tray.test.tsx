@@ -7,6 +7,7 @@ import * as picker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import sharp from 'sharp';
 import { PhotoTray } from '@/components/photos/photo-tray';
+import { Button } from '@/components/ui/button';
 import { filesOf } from '@/domain/photos/fields';
 import { Refusal } from '@/domain/refusal';
 import { callAction } from '@/services/actions';
@@ -15,6 +16,7 @@ import { handDeviceTo } from '@/storage/member-storage';
 import { renderAsMember } from '@/test/support/render';
 import { forgetPhotos } from './open-trays';
 import { Tray } from './tray';
+import { useAvatarUpload } from './use-avatar-upload';
 import { usePhotoTray } from './use-photo-tray';
 
 jest.mock('expo-image-manipulator', () => jest.requireActual('@/test/support/native-manipulator'));
@@ -140,4 +142,22 @@ test('a build without a media store says so', async () => {
   renderAsMember(<Form />);
   expect(await screen.findByText(/Photos are unavailable/)).toBeOnTheScreen();
   expect(screen.queryByRole('button')).toBeNull();
+});
+
+test('an avatar taken while the system had ended the app is uploaded when its form opens again', async () => {
+  const onUploaded = jest.fn();
+  function AvatarForm() {
+    const { pick } = useAvatarUpload('ada', null, onUploaded);
+    return <Button title="Camera" onPress={() => pick('camera')} />;
+  }
+  picker.launchCameraAsync.mockReset().mockReturnValue(new Promise(() => undefined));
+  picker.getPendingResultAsync.mockReset().mockResolvedValue(await picked());
+  const ended = renderAsMember(<AvatarForm />, { adapters: { media } });
+  await act(async () => fireEvent.press(screen.getByText('Camera')));
+  expect(picker.getPendingResultAsync).not.toHaveBeenCalled();
+  ended.unmount();
+
+  renderAsMember(<AvatarForm />, { adapters: { media } });
+  await waitFor(() => expect(onUploaded).toHaveBeenCalled(), { timeout: 30_000 });
+  expect(onUploaded.mock.calls).toEqual([[...kept.keys()]]);
 });

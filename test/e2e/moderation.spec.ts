@@ -57,6 +57,34 @@ test('acceptance check 9: three reports hide a photo and queue it, and dismissin
   expect(await status()).toBe('visible');
 });
 
+test("an open gallery drops a photo at its third report, and its owner's list learns the verdict", async ({
+  open,
+  world,
+}) => {
+  const [uploader, moderator, third, ...earlier] = await Promise.all([
+    world.member(),
+    world.moderator(),
+    ...[1, 2, 3].map(() => world.member()),
+  ]);
+  const caption = `Deals from ${uploader.id}`;
+  const spot = await uploader.addSpot({ photos: [{ ...(await uploader.photo()), caption }] });
+  const target = { targetType: 'photo', targetId: spot.cover.id };
+  for (const reporter of earlier) await reporter.call('report', { ...target, reason: 'spam' });
+  const own = await open({ as: uploader, path: '/my-photos' });
+  await expect(row(own, caption)).toBeVisible();
+
+  const page = await open({ as: third, path: `/spot/${spot.id}/photos` });
+  await button(page, caption).click();
+  await button(page, 'Report photo').click();
+  await radio(page, 'Spam').click();
+  await button(page, 'Send report').click();
+  await expect(page.getByText('No photos yet')).toBeAttached();
+
+  await expect(own.getByText('Hidden')).toHaveCount(0);
+  await moderator.call('decideCase', { ...target, verdict: 'hide', reason: 'No adverts.' });
+  await expect(own.getByText('Hidden')).toBeVisible();
+});
+
 test('a member is reported across a block, suspended by a newly appointed moderator, and let back', async ({
   open,
   world,

@@ -45,6 +45,21 @@ test('a member downloads their data, and signing out wipes the device', async ({
     .not.toContain(member.id);
 });
 
+test("the next member does not inherit the map's filters", async ({ open, world }) => {
+  const [first, next] = await Promise.all([world.member(), world.member()]);
+  const page = await open({ as: first });
+  const filter = page.getByRole('checkbox', { name: 'Viewpoint' });
+  await filter.check();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+
+  await passAgeGate(page);
+  await submitCredentials(page, 'Sign in', next);
+  await expect(filter).not.toBeChecked();
+});
+
 test('deleting an account needs the password, and signing in again offers to restore it', async ({
   open,
   world,

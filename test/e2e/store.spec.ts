@@ -27,6 +27,8 @@ test('acceptance check 6: 40 Buds cannot buy an item of 50; ten more can, and le
 
   await page.goto(`/spot/${spots[0].id}/check-in`);
   await expect(page.getByText(/in range/)).toBeVisible();
+  // The composer reads the goal out of sight, and a test can post sooner than any person.
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('sunflower')));
   await button(page, 'Post check-in').click();
   await expect(page.getByText('You have enough for Sunflower')).toBeVisible();
 

@@ -225,3 +225,28 @@ test('the export holds what a member stored, and nothing that is kept from them'
   for (const secret of ['declined', blocker.id, others.at(-1).id, others[0].birthDate, others[0].email])
     expect(JSON.stringify(data)).not.toContain(secret);
 });
+
+test("a check-in's photo returns to the gallery with its author, if its reports were dismissed meanwhile", async () => {
+  const [author, spot, moderator, ...reporters] = await Promise.all([
+    world.member(),
+    world.spot(),
+    world.moderator(),
+    ...[1, 2, 3].map(() => world.member()),
+  ]);
+  const { checkInId } = await author.checkIn(spot, { visibility: 'public', photo: author.photo() });
+  const target = { targetType: 'checkIn', targetId: checkInId };
+  async function photosShown() {
+    await world.settle();
+    return (await moderator.call('listPhotos', { spotId: spot.id, order: 'newest' })).items.length;
+  }
+  expect(await photosShown()).toBe(2);
+
+  for (const reporter of reporters) await reporter.call('report', { ...target, reason: 'spam' });
+  await author.call('deleteAccount');
+  await world.settle();
+  await moderator.call('decideCase', { ...target, verdict: 'dismiss', reason: 'No rule is broken.' });
+  expect(await photosShown()).toBe(1);
+
+  await author.call('restoreAccount');
+  expect(await photosShown()).toBe(2);
+});

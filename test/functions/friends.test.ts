@@ -163,3 +163,14 @@ test('a suspended member can unfriend and block, but not ask', async () => {
   await act(ada, 'blockUser', bo);
   expect(await circleOf(ada)).toEqual({ friendIds: [], hiddenIds: [bo.id] });
 });
+
+test('a block can be lifted after the other account was closed', async () => {
+  await act(ada, 'blockUser', bo);
+  const target = { targetType: 'user', targetId: bo.id };
+  await ada.call('report', { ...target, reason: 'underage' });
+  const moderator = await world.moderator();
+  await moderator.call('decideCase', { ...target, verdict: 'closeAccount', reason: 'Under 18.' });
+
+  await act(ada, 'unblockUser', bo);
+  expect((await circleOf(ada)).hiddenIds).toEqual([]);
+});

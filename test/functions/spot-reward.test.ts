@@ -59,6 +59,15 @@ describe('the reward', () => {
     expect([await sweepAfter(DAY), await reward()]).toMatchObject([UNPAID, { state: 'forfeited' }]);
   });
 
+  test('stops counting down as soon as a moderator upholds a report', async () => {
+    const [reporter, moderator] = await Promise.all([world.member(), world.moderator()]);
+    const target = { targetType: 'spot', targetId: spot.id };
+    await reporter.call('report', { ...target, reason: 'spam' });
+    expect(await reward()).toMatchObject({ state: 'due' });
+    await moderator.call('decideCase', { ...target, verdict: 'warn', reason: 'No adverts.' });
+    expect(await reward()).toEqual({ state: 'forfeited' });
+  });
+
   test('does not count the hours that a zone hid the spot, even before the trigger has run', async () => {
     world.advance(10 * HOUR);
     await hideBy('zone');

@@ -34,6 +34,7 @@ export const ImageManipulator = {
   manipulate(source) {
     const image = sharp(source.data ?? Buffer.from(new File(source).bytesSync()));
     return {
+      crop: ({ originX, originY, ...size }) => image.extract({ left: originX, top: originY, ...size }),
       resize: (size) => image.resize({ ...size, fit: 'fill' }),
       rotate: (degrees) => image.rotate(degrees),
       renderAsync: async () => imageRef(await image.png().toBuffer({ resolveWithObject: true })),
