@@ -76,8 +76,14 @@ export function ChipChoice<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: RADIUS.hero },
-  segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
-  pill: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.pill, paddingHorizontal: 2 },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: 3,
+    borderWidth: 1,
+    borderRadius: RADIUS.hero,
+  },
+  segment: { flexGrow: 1, flexShrink: 1, paddingVertical: 3 },
+  pill: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.pill, paddingHorizontal: SPACE.tight },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.small },
 });
