@@ -1,6 +1,7 @@
 import { fold } from '../text';
 
 const KEY_LENGTH = 4;
+const MOST_KEYS = 4;
 
 function wordsOf(text: string): string[][] {
   return fold(text)
@@ -17,13 +18,18 @@ export function searchKeys(name: string): string[] {
   return [...new Set(keys)];
 }
 
-/** The key under which to look for a search's matches; null if it has no words. */
-export function keyFor(search: string): string | null {
-  const [longest] = wordsOf(search).sort((a, b) => b.length - a.length);
-  return longest?.slice(0, KEY_LENGTH).join('') ?? null;
+/** The keys under which a search's matches can be looked for: one for each of its longest words. */
+export function keysFor(search: string): string[] {
+  return wordsOf(search)
+    .sort((a, b) => b.length - a.length)
+    .slice(0, MOST_KEYS)
+    .map((letters) => letters.slice(0, KEY_LENGTH).join(''));
 }
 
+/** As with the keys, a word of under four letters has to begin one of the name's. */
 export function nameMatches(name: string, search: string): boolean {
-  const folded = fold(name);
-  return wordsOf(search).every((letters) => folded.includes(letters.join('')));
+  const folded = ` ${fold(name)}`;
+  return wordsOf(search).every((letters) =>
+    folded.includes((letters.length < KEY_LENGTH ? ' ' : '') + letters.join('')),
+  );
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { offsetBy } from '@/domain/geo/point';
 import { polygonOf } from '@/domain/zones/outline';
 import { boundsOf } from '@/domain/zones/zone';
+import { searchKeys } from '@/domain/zones/search';
 import { find, read } from '@/functions/core/reads';
 import { Work } from '@/functions/core/work';
 import { planImport, rehearseImport, runImport } from '@/functions/zones/import-zones';
@@ -126,6 +127,25 @@ describe('drawn zones', () => {
     expect(await found('hofchen schule')).toEqual(['Grundschule Höfchensweg']);
     expect(await found('p')).toEqual(['Playground']);
     expect(await found('')).toHaveLength(3);
+  });
+
+  test('the first page finds one name among hundreds that share its longest word', async () => {
+    const { zoneId } = await save(squareAround(world.here, 50), { name: 'Playground 77' });
+    const zones = world.db.restrictedZones;
+    const model = (await zones.doc(zoneId).get()).data();
+    const newer = {
+      ...model,
+      name: 'Playground',
+      searchKeys: searchKeys('Playground'),
+      updatedAt: world.now + 1,
+    };
+    const batch = world.firestore.batch();
+    for (let index = 0; index < 250; index++)
+      batch.set(zones.doc(`z${index}`), { ...newer, id: `z${index}` });
+    await batch.commit();
+
+    const page = await moderator.call('listZones', { search: 'playground 77' });
+    expect(page).toMatchObject({ items: [{ id: zoneId }], next: null });
   });
 });
 
