@@ -13,8 +13,12 @@ import { model } from './models';
 const NO_MEDIA = { media: null } as Adapters;
 
 function LongList({ decorated }: { decorated: boolean }): ReactNode {
+  // Without the drawn portraits, whose cost would hide that of the cosmetics.
   const people = useMemo(
-    () => times(200, (index) => wearing(model(index), ...(decorated ? outfit(index) : []))),
+    () =>
+      times(200, (index) =>
+        wearing({ ...model(index), avatarUrl: null }, ...(decorated ? outfit(index) : [])),
+      ),
     [decorated],
   );
   return (
