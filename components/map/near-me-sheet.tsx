@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import type { Point } from '@/domain/geo/point';
@@ -25,6 +25,9 @@ interface Props {
   onClose(): void;
 }
 
+/** These are drawn first, so that the sheet need not wait for rows that are out of sight. */
+const FIRST_ROWS = 6;
+
 function NearList({
   pins,
   beyond,
@@ -35,6 +38,7 @@ function NearList({
   const addSpotAt = useAddSpotAt();
   const groups = beyond ? [{ title: 'Nearest beyond', pins: [beyond] }] : nearList(pins, from, order);
   const listed = groups.flatMap((group) => group.pins);
+  const drawn = listed.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   const coverOf = useCovers(listed);
   const reach = formatDistance(NEARBY_M).replace('.0 ', ' ');
 
@@ -58,9 +62,11 @@ function NearList({
           <Text role="heading" variant="eyebrow" color="muted">
             {group.title}
           </Text>
-          {group.pins.map((pin) => (
-            <NearRow key={pin.id} pin={pin} cover={coverOf(pin)} onPress={() => onSpotPress(pin)} />
-          ))}
+          {group.pins
+            .filter((pin) => drawn.includes(pin))
+            .map((pin) => (
+              <NearRow key={pin.id} pin={pin} cover={coverOf(pin)} onPress={() => onSpotPress(pin)} />
+            ))}
         </Column>
       ))}
       {pins.length > listed.length ? (
