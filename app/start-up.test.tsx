@@ -5,7 +5,7 @@ const AFTER_SIGN_IN = [
   'react-native-reanimated',
   'react-native-gesture-handler',
   '@gorhom/bottom-sheet',
-  '@shopify/flash-list',
+  'react-native-pager-view',
 ];
 
 function librariesLoadedBy(path) {
@@ -25,8 +25,8 @@ test('the release entry loads none of the libraries that only members need', () 
   expect(librariesLoadedBy('@/index')).toEqual([]);
 });
 
-test('signing in loads gestures and sheets, but not yet the lists of unopened screens', () => {
+test('signing in loads gestures and sheets, but not yet the pager of an unopened screen', () => {
   const loaded = librariesLoadedBy('./signed-in');
   expect(loaded).toContain('@gorhom/bottom-sheet');
-  expect(loaded).not.toContain('@shopify/flash-list');
+  expect(loaded).not.toContain('react-native-pager-view');
 });
