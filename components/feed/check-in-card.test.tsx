@@ -3,7 +3,7 @@ import { renderAsMember } from '@/test/support/render';
 import { CheckInCard } from './check-in-card';
 
 jest.mock('@/services/firestore', () => ({
-  readDoc: async (_connection, path) => {
+  readIfAllowed: async (_connection, path) => {
     const id = path.split('/')[1];
     return id === 'gone' ? null : { id, handle: id, displayName: id.toUpperCase() };
   },
